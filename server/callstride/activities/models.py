@@ -1,0 +1,41 @@
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column
+
+from callstride.contacts.models import Outcome
+from callstride.core.models import SyncedModel, build_sync_index
+
+ActivityType = Literal[
+    "call",
+    "sms",
+    "email",
+    "media_sent",
+    "note",
+    "stage_change",
+    "task_done",
+    "invoice_sent",
+    "payment",
+    "check_in",
+    "import",
+    "export",
+    "create",
+    "edit",
+    "delete",
+    "dnc_change",
+]
+
+
+class Activity(SyncedModel):
+    __tablename__ = "activities"
+    __table_args__ = (build_sync_index(), sa.Index(None, "contact_id", "at"))
+
+    rep_id: Mapped[UUID]
+    contact_id: Mapped[UUID | None]
+    campaign_id: Mapped[UUID | None]
+    type: Mapped[ActivityType]
+    outcome: Mapped[Outcome | None]
+    at: Mapped[datetime]
+    meta: Mapped[dict[str, Any]] = mapped_column(default={})

@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column
+
+from callstride.core.models import Model, SyncedModel, build_sync_index
+
+Stage = Literal["lead", "prospect", "client", "contact"]
+Outcome = Literal[
+    "connected", "no_answer", "voicemail", "busy", "wrong_number", "not_interested", "callback"
+]
+GeocodePrecision = Literal["exact", "address", "street", "postal", "city", "not_found"]
+
+
+class Contact(SyncedModel):
+    __tablename__ = "contacts"
+    __table_args__ = (
+        build_sync_index(),
+        sa.Index(None, "phones", postgresql_using="gin"),
+        sa.Index("ix_contacts_lower_email", sa.text("lower(email)")),
+    )
+
+    owner_id: Mapped[UUID] = mapped_column(index=True)
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    phones: Mapped[list[str]] = mapped_column(default=[])
+    email: Mapped[str | None]
+    address: Mapped[str | None]
+    city: Mapped[str | None]
+    company: Mapped[str | None]
+    stage: Mapped[Stage] = mapped_column(default="lead")
+    tags: Mapped[list[str]] = mapped_column(default=[])
+    notes: Mapped[str] = mapped_column(default="")
+    dnc: Mapped[bool] = mapped_column(default=False)
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    geocode_precision: Mapped[GeocodePrecision | None]
+    time_zones: Mapped[list[str]] = mapped_column(default=[])
+    external_ids: Mapped[dict[str, Any]] = mapped_column(default={})
+    last_outcome: Mapped[Outcome | None]
+    last_called_at: Mapped[datetime | None]
+    import_id: Mapped[UUID | None]
+    created_at: Mapped[datetime]
+
+
+class Assignment(Model):
+    """One change of a contact's owner."""
+
+    __tablename__ = "assignments"
+
+    id: Mapped[int] = mapped_column(sa.Identity(), primary_key=True)
+    contact_id: Mapped[UUID] = mapped_column(
+        sa.ForeignKey("contacts.id", ondelete="CASCADE"), index=True
+    )
+    rep_id: Mapped[UUID]
+    assigned_by: Mapped[UUID]
+    assigned_at: Mapped[datetime]

@@ -1,0 +1,40 @@
+from collections.abc import Callable
+from pathlib import Path
+
+import sqlalchemy as sa
+from alembic.config import Config
+from flask_sqlalchemy_lite import SQLAlchemy
+from sqlalchemy.orm import Session
+
+CALLBACKS_KEY = "after_commit_callbacks"
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+
+db = SQLAlchemy(session_options={"expire_on_commit": False})
+
+
+def parse_database_url(database_url: str) -> sa.URL:
+    return sa.make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
+    return config
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction has committed and released its locks."""
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+@sa.event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        for callback in session.info.pop(CALLBACKS_KEY, []):
+            callback()
+
+
+@sa.event.listens_for(Session, "after_rollback")
+def _discard_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop(CALLBACKS_KEY, None)

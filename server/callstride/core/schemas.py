@@ -1,0 +1,51 @@
+from datetime import UTC, datetime
+from functools import cache
+from typing import Annotated, Any
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, EmailStr, Field
+from pydantic.alias_generators import to_camel, to_snake
+
+# PostgreSQL rejects NUL in text and jsonb values.
+NO_NUL_PATTERN = r"^[^\x00]*$"
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
+MAX_SAFE_INTEGER = 2**53 - 1
+
+_convert_to_column_name = cache(to_snake)
+
+
+def _validate_timestamp(timestamp: datetime) -> datetime:
+    if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
+        raise ValueError(f"year={timestamp.year} is outside the range 1970 to 2199")
+    return timestamp
+
+
+ShortText = Annotated[str, Field(max_length=255, pattern=NO_NUL_PATTERN)]
+RequiredText = Annotated[str, Field(min_length=1, max_length=255, pattern=NO_NUL_PATTERN)]
+LongText = Annotated[str, Field(max_length=32_000, pattern=NO_NUL_PATTERN)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_validate_timestamp)]
+NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
+SafeInteger = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
+
+
+class ApiSchema(BaseModel):
+    """A request or response body: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        extra="forbid",
+        allow_inf_nan=False,
+    )
+
+    def dump_column_values(self) -> dict[str, Any]:
+        """Return the fields that were set, by column name. Nested objects keep camelCase keys."""
+        values = self.model_dump(by_alias=True, include=self.model_fields_set)
+        return {_convert_to_column_name(alias): value for alias, value in values.items()}
+
+
+class SyncedRecord(ApiSchema):
+    id: UUID
+    updated_at: datetime

@@ -1,0 +1,16 @@
+from callstride.dnc.models import DncEntry
+from callstride.dnc.schemas import DncEntryFields, DncEntryRecord
+from callstride.sync.entity import SyncedEntity
+
+DNC_ENTRY = SyncedEntity(
+    name="dncEntry",
+    model=DncEntry,
+    record_schema=DncEntryRecord,
+    fields_schema=DncEntryFields,
+    author_column="added_by",
+    update_permission="nobody",
+    delete_permission="author",
+    is_exempt_from_read_only=True,
+)
+
+ENTITIES = [DNC_ENTRY]
