@@ -1,0 +1,133 @@
+CREATE TABLE `members` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`email` text NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`status` text NOT NULL,
+	`locale` text NOT NULL,
+	`joinedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `organizations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`name` text NOT NULL,
+	`isOnboarded` integer NOT NULL,
+	`country` text NOT NULL,
+	`currency` text NOT NULL,
+	`timeZone` text NOT NULL,
+	`industry` text NOT NULL,
+	`postalAddress` text NOT NULL,
+	`callingStartMinute` integer NOT NULL,
+	`callingEndMinute` integer NOT NULL,
+	`seatCount` integer NOT NULL,
+	`billingStatus` text NOT NULL,
+	`trialEndsAt` text NOT NULL,
+	`salesforceConnected` integer NOT NULL,
+	`cardPaymentsEnabled` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `activities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`repId` text NOT NULL,
+	`contactId` text,
+	`campaignId` text,
+	`type` text NOT NULL,
+	`outcome` text,
+	`at` text NOT NULL,
+	`meta` text DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `activitiesByContact` ON `activities` (`contactId`,`at`);--> statement-breakpoint
+CREATE INDEX `activitiesByRep` ON `activities` (`repId`,`at`);--> statement-breakpoint
+CREATE INDEX `activitiesByCampaign` ON `activities` (`campaignId`,`at`);--> statement-breakpoint
+CREATE TABLE `pendingCalls` (
+	`id` text PRIMARY KEY NOT NULL,
+	`contactId` text NOT NULL,
+	`contactName` text NOT NULL,
+	`phone` text NOT NULL,
+	`startedAt` text NOT NULL,
+	`returnedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `contacts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`ownerId` text NOT NULL,
+	`firstName` text NOT NULL,
+	`lastName` text NOT NULL,
+	`phones` text DEFAULT '[]' NOT NULL,
+	`email` text,
+	`address` text,
+	`city` text,
+	`company` text,
+	`stage` text DEFAULT 'lead' NOT NULL,
+	`tags` text DEFAULT '[]' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`dnc` integer DEFAULT false NOT NULL,
+	`lat` real,
+	`lng` real,
+	`geocodePrecision` text,
+	`timeZones` text DEFAULT '[]' NOT NULL,
+	`externalIds` text DEFAULT '{}' NOT NULL,
+	`lastOutcome` text,
+	`lastCalledAt` text,
+	`importId` text,
+	`createdAt` text NOT NULL,
+	`sortKey` text NOT NULL,
+	`searchText` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `contactsByStage` ON `contacts` (`stage`,`sortKey`,`searchText`);--> statement-breakpoint
+CREATE TABLE `dncEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`phone` text NOT NULL,
+	`reason` text DEFAULT '' NOT NULL,
+	`addedBy` text NOT NULL,
+	`addedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `dncEntriesByPhone` ON `dncEntries` (`phone`);--> statement-breakpoint
+CREATE TABLE `contactLists` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`createdBy` text NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `listMemberships` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`listId` text NOT NULL,
+	`contactId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `listMembershipsByList` ON `listMemberships` (`listId`,`contactId`);--> statement-breakpoint
+CREATE TABLE `syncOps` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`actionId` text NOT NULL,
+	`entity` text NOT NULL,
+	`recordId` text NOT NULL,
+	`op` text NOT NULL,
+	`isCreate` integer NOT NULL,
+	`payload` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`status` text DEFAULT 'pending' NOT NULL,
+	`errorCode` text
+);
+--> statement-breakpoint
+CREATE INDEX `syncOpsByStatus` ON `syncOps` (`status`);--> statement-breakpoint
+CREATE TABLE `syncState` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL,
+	`isDownloadComplete` integer NOT NULL,
+	`clockOffsetMs` integer NOT NULL,
+	`lastSyncedAt` text
+);

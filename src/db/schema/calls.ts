@@ -1,0 +1,13 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** The call that awaits its outcome. Local only, and at most one row. */
+export const pendingCalls = sqliteTable('pendingCalls', {
+  id: text().primaryKey(),
+  contactId: text().notNull(),
+  contactName: text().notNull(),
+  phone: text().notNull(),
+  startedAt: text().notNull(),
+  returnedAt: text(),
+});
+
+export type PendingCall = typeof pendingCalls.$inferSelect;

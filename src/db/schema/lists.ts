@@ -1,0 +1,33 @@
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ApiRecord } from '@/domain/apiTypes';
+
+import { defineEntity, syncedColumns } from '../entity';
+
+export const contactLists = sqliteTable('contactLists', {
+  ...syncedColumns,
+  name: text().notNull(),
+  kind: text().$type<ApiRecord<'contactList'>['kind']>().notNull(),
+  createdBy: text().notNull(),
+  createdAt: text().notNull(),
+});
+
+/** Two offline devices can add the same contact, so (listId, contactId) is not unique. */
+export const listMemberships = sqliteTable(
+  'listMemberships',
+  { ...syncedColumns, listId: text().notNull(), contactId: text().notNull() },
+  (table) => [index('listMembershipsByList').on(table.listId, table.contactId)],
+);
+
+export type ContactList = typeof contactLists.$inferSelect;
+
+export const contactListEntity = defineEntity({
+  entityName: 'contactList',
+  table: contactLists,
+  authorColumn: 'createdBy',
+});
+
+export const listMembershipEntity = defineEntity({
+  entityName: 'listMembership',
+  table: listMemberships,
+});

@@ -1,0 +1,16 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const PHONE_QUERY_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+
+export function normalizeSearchText(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
+}
+
+/** Splits `query` into terms that must all occur in a record's normalized text. */
+export function parseSearchTerms(query: string): string[] {
+  const normalizedQuery = normalizeSearchText(query);
+  if (PHONE_QUERY_PATTERN.test(normalizedQuery)) {
+    // Leading zeros of a longer number are a dialing prefix, which E.164 omits.
+    return [normalizedQuery.replace(/\D/g, '').replace(/^0+(?=\d{4})/, '')];
+  }
+  return normalizedQuery.split(/\s+/).filter(Boolean);
+}

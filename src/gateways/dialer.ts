@@ -1,0 +1,4 @@
+export interface DialerGateway {
+  /** Hands `phone` to the phone's dialer, and resolves when the user returns to the app. */
+  placeCall(phone: string): Promise<void>;
+}

@@ -1,0 +1,71 @@
+import { type Contact, contactEntity } from '@/db/schema';
+import type { OpPayload } from '@/domain/apiTypes';
+import type { ContactDetails } from '@/domain/contactForm';
+import { getFullName } from '@/domain/contacts';
+
+import { getContact } from './contactQueries';
+import type { ServiceContext } from './context';
+import { addDncEntries, addOptOut, removeOptOut } from './dnc';
+import { type Action, commitAction } from './sync/action';
+
+export function createContact(context: ServiceContext, details: ContactDetails): Promise<string> {
+  return commitAction(context, (action) => {
+    const contactId = action.createRecord(contactEntity, {
+      ...details,
+      ownerId: context.memberId,
+      createdAt: action.now,
+    });
+    action.logActivity({ type: 'create', contactId, meta: { event: 'contactCreated' } });
+    return contactId;
+  });
+}
+
+export function updateContact(
+  context: ServiceContext,
+  { contactId, fields }: { contactId: string; fields: OpPayload<'contact'> },
+): Promise<void> {
+  return commitAction(context, async (action) => {
+    await applyContactEdit(action, await getContact(action.db, contactId), fields);
+  });
+}
+
+/** Adds an edit of `contact`, with its activities, to `action`. */
+export async function applyContactEdit(
+  action: Action,
+  contact: Contact,
+  fields: OpPayload<'contact'>,
+): Promise<void> {
+  const contactId = contact.id;
+  const changedFields = action.updateRecord(contactEntity, contact, fields);
+  if (fields.stage && changedFields.includes('stage')) {
+    const meta = { from: contact.stage, to: fields.stage };
+    action.logActivity({ type: 'stage_change', contactId, meta });
+  }
+  if (changedFields.some((fieldName) => fieldName !== 'stage')) {
+    action.logActivity({ type: 'edit', contactId, meta: { event: 'contactEdited' } });
+  }
+  if (contact.dnc && fields.phones) await addDncEntries(action, fields.phones);
+}
+
+export function setContactDnc(
+  context: ServiceContext,
+  { contactId, isBlocked }: { contactId: string; isBlocked: boolean },
+): Promise<void> {
+  return commitAction(
+    context,
+    async (action) => {
+      const contact = await getContact(action.db, contactId);
+      await (isBlocked ? addOptOut(action, contact) : removeOptOut(action, contact));
+    },
+    { isAllowedWhenReadOnly: isBlocked },
+  );
+}
+
+export function deleteContact(context: ServiceContext, contactId: string): Promise<void> {
+  return commitAction(context, async (action) => {
+    const contact = await getContact(action.db, contactId);
+    const meta = { event: 'contactDeleted', label: getFullName(contact) };
+    action.deleteRecord(contactEntity, contact);
+    action.logActivity({ type: 'delete', contactId, meta });
+  });
+}

@@ -1,0 +1,61 @@
+// Writes server records and local ops to the synced tables.
+import { getTableColumns } from 'drizzle-orm';
+
+import { matchAny, replaceRows } from '@/db/bulk';
+import type { Db } from '@/db/database';
+import { getEntity } from '@/db/entities';
+import type { Entity, SyncedRow } from '@/db/entity';
+import type { SyncOp } from '@/db/schema';
+import { groupByKey } from '@/domain/collections';
+
+export type RowChange = Pick<
+  SyncOp,
+  'entity' | 'recordId' | 'op' | 'isCreate' | 'payload' | 'updatedAt'
+>;
+
+export function saveRows(db: Db, entity: Entity, rows: readonly object[]): Promise<void> {
+  const { deriveColumns } = entity;
+  const completeRows = deriveColumns
+    ? rows.map((row) => ({ ...row, ...deriveColumns(row as Record<string, unknown>) }))
+    : rows;
+  return replaceRows(db, entity.table, completeRows);
+}
+
+export async function deleteRows(db: Db, { table }: Entity, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await db.delete(table).where(matchAny(table.id, ids));
+}
+
+/** Applies `changes` in order. An edit of a row that no longer exists has no effect. */
+export async function applyChanges(db: Db, changes: readonly RowChange[]): Promise<void> {
+  for (const [entityName, entityChanges] of groupByKey(changes, (change) => change.entity)) {
+    await applyEntityChanges(db, getEntity(entityName), entityChanges);
+  }
+}
+
+async function applyEntityChanges(db: Db, entity: Entity, changes: RowChange[]): Promise<void> {
+  const recordIds = changes.map((change) => change.recordId);
+  const rows = await loadRows(db, entity, recordIds);
+  const defaults = getColumnDefaults(entity);
+  const deletedIds: string[] = [];
+  for (const { recordId, op, isCreate, payload, updatedAt } of changes) {
+    const row = rows.get(recordId) ?? (isCreate ? defaults : null);
+    if (op === 'delete') {
+      rows.delete(recordId);
+      deletedIds.push(recordId);
+    } else if (row) {
+      rows.set(recordId, { ...row, ...payload, id: recordId, updatedAt });
+    }
+  }
+  await saveRows(db, entity, [...rows.values()]);
+  await deleteRows(db, entity, deletedIds);
+}
+
+async function loadRows(db: Db, { table }: Entity, ids: string[]): Promise<Map<string, SyncedRow>> {
+  const rows: object[] = await db.select().from(table).where(matchAny(table.id, ids));
+  return new Map((rows as SyncedRow[]).map((row) => [row.id, row]));
+}
+
+function getColumnDefaults({ table }: Entity): Record<string, unknown> {
+  const columns = Object.values(getTableColumns(table));
+  return Object.fromEntries(columns.map((column) => [column.name, column.default ?? null]));
+}

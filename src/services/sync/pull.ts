@@ -1,0 +1,96 @@
+import { replaceRows } from '@/db/bulk';
+import type { Db } from '@/db/database';
+import { ENTITIES } from '@/db/entities';
+import { type SyncState, syncState } from '@/db/schema';
+import type { PullResponse } from '@/domain/apiTypes';
+
+import { applyChanges, deleteRows, saveRows } from './localRows';
+import type { SyncContext } from './push';
+import { listOps, replayPendingOps } from './queue';
+import { getSyncState } from './state';
+import type { ApiClient } from '../api/client';
+
+// A smaller change in the measured offset is network latency, and would reorder recent actions.
+const CLOCK_TOLERANCE_MS = 2000;
+
+export interface DownloadProgress {
+  receivedCount: number;
+  totalCount: number;
+}
+
+interface PullOptions {
+  pageSize?: number;
+  /** Called after each page of a full download that has more pages. */
+  onProgress?(progress: DownloadProgress): void;
+}
+
+type Page = PullResponse & { clockOffsetMs: number };
+
+export async function pullChanges(
+  { database, api }: SyncContext,
+  { pageSize, onProgress }: PullOptions = {},
+): Promise<void> {
+  const { cursor } = await getSyncState(database.db);
+  let page = await fetchPage(api, cursor, pageSize);
+  const { totalCount } = page;
+  let receivedCount = 0;
+  for (;;) {
+    const currentPage = page;
+    // The next page downloads while this one is written.
+    const [nextPage, rowCount] = await Promise.all([
+      currentPage.hasMore ? fetchPage(api, currentPage.cursor, pageSize) : null,
+      database.runTransaction((db) => applyPage(db, currentPage)),
+    ]);
+    if (!nextPage) return;
+    receivedCount += rowCount;
+    if (totalCount) onProgress?.({ receivedCount, totalCount });
+    page = nextPage;
+  }
+}
+
+async function fetchPage(api: ApiClient, since: string, limit?: number): Promise<Page> {
+  const page = await api.request('get', '/sync', { query: { since, limit } });
+  return { ...page, clockOffsetMs: Date.parse(page.serverTime) - Date.now() };
+}
+
+/** Writes the page, the replay of pending ops and the cursor. Returns the page's row count. */
+async function applyPage(db: Db, page: Page): Promise<number> {
+  if (page.isReset) await clearDownloadedRows(db);
+  const savedIds: string[] = [];
+  let removedCount = 0;
+  for (const entity of ENTITIES) {
+    const records = page.records[entity.entityName] ?? [];
+    const removedIds = page.removedIds[entity.entityName] ?? [];
+    await saveRows(db, entity, records);
+    await deleteRows(db, entity, removedIds);
+    for (const record of records) savedIds.push(record.id);
+    removedCount += removedIds.length;
+  }
+  await replayPendingOps(db, savedIds);
+  await replaceRows(db, syncState, [buildSyncState(await getSyncState(db), page)]);
+  return savedIds.length + removedCount;
+}
+
+/** Empties the synced tables, except for records that exist only in the queue. */
+async function clearDownloadedRows(db: Db): Promise<void> {
+  for (const entity of ENTITIES) {
+    if (!entity.isRetainedOnReset) await db.delete(entity.table);
+  }
+  const queue = await listOps(db);
+  const unsentIds = new Set(queue.filter((op) => op.isCreate).map((op) => op.recordId));
+  await applyChanges(
+    db,
+    queue.filter((op) => unsentIds.has(op.recordId)),
+  );
+}
+
+function buildSyncState(previous: SyncState, page: Page): SyncState {
+  const hasClockMoved = Math.abs(page.clockOffsetMs - previous.clockOffsetMs) > CLOCK_TOLERANCE_MS;
+  return {
+    id: previous.id,
+    cursor: page.cursor,
+    isDownloadComplete: !page.hasMore || (previous.isDownloadComplete && !page.isReset),
+    clockOffsetMs: hasClockMoved ? page.clockOffsetMs : previous.clockOffsetMs,
+    lastSyncedAt: page.hasMore ? previous.lastSyncedAt : new Date().toISOString(),
+  };
+}
