@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header, HeaderButton, RecordList, Screen, UnderlineTabs } from '@/components/common';
+import { ContactRow } from '@/components/contacts/ContactRow';
+import { ContactSearchBar } from '@/components/contacts/ContactSearchBar';
+import { ContactsEmptyState } from '@/components/contacts/ContactsEmptyState';
+import type { Stage } from '@/domain/apiTypes';
+import { useContactSearch, useStageCounts } from '@/hooks/useContacts';
+import { setContactFilter, useContactFilterStore } from '@/stores/contactFilter';
+
+const TAB_STAGES: Stage[] = ['client', 'lead', 'prospect', 'contact'];
+
+export default function ContactsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { stage, query, listId } = useContactFilterStore();
+  const contactSearch = useContactSearch({ stage, query, listId });
+  const stageCounts = useStageCounts({ query, listId });
+
+  const header = (
+    <Header
+      title={t('tabs.contacts')}
+      count={stageCounts?.[stage]}
+      hasBackButton={false}
+      actions={
+        <>
+          <HeaderButton
+            icon="add"
+            label={t('contacts.add')}
+            isPrimary
+            onPress={() => router.push('/contacts/new')}
+          />
+        </>
+      }
+    >
+      <ContactSearchBar />
+    </Header>
+  );
+  return (
+    <Screen header={header}>
+      <UnderlineTabs
+        options={TAB_STAGES.map((value) => ({ value, label: t(`stageTabs.${value}`) }))}
+        value={stage}
+        onChange={(value) => setContactFilter({ stage: value })}
+      />
+      <RecordList
+        {...contactSearch}
+        scrollResetKey={`${stage}/${listId}/${query}`}
+        renderRow={(contact) => <ContactRow contact={contact} />}
+        emptyState={stageCounts && <ContactsEmptyState stageCounts={stageCounts} />}
+      />
+    </Screen>
+  );
+}

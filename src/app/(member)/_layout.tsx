@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { JoinForm } from '@/components/auth/JoinForm';
+import { OnboardingForm } from '@/components/auth/OnboardingForm';
+import { OutcomeSheet } from '@/components/dialer/OutcomeSheet';
+import { SessionProviders } from '@/components/shell/SessionProviders';
+import { useAccount } from '@/hooks/useSession';
+import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+
+// Puts the tabs beneath a screen that was opened by a link, so that Back has a destination.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout(): ReactNode {
+  return (
+    <SessionProviders>
+      <MemberNavigator />
+    </SessionProviders>
+  );
+}
+
+function MemberNavigator(): ReactNode {
+  const { member, organization } = useAccount();
+  useSyncTriggers();
+  if (!organization.isOnboarded) return <OnboardingForm />;
+  if (member.name === '') return <JoinForm />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <OutcomeSheet />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADII } from '@/theme/tokens';
+import { createStyles } from '@/theme/useTheme';
+
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  isOnHeader?: boolean;
+}
+
+/** A figure above its label. Tiles share a wrapping `Row`. */
+export function StatTile({ label, value, isOnHeader }: StatTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, isOnHeader && styles.onHeader]}
+    >
+      <Text variant="title" color={isOnHeader ? 'onHeader' : 'textPrimary'} isNumeric>
+        {value}
+      </Text>
+      <Text variant="secondary" color={isOnHeader ? 'onHeaderSecondary' : 'textSecondary'}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '26%',
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  onHeader: { borderColor: colors.headerControlBorder, backgroundColor: colors.headerControl },
+}));

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsDownloading, useIsOffline, useQueueCounts, useSyncStatus } from '@/hooks/useSync';
+
+import type { Tile } from '../common';
+
+export function useSyncSummary(): Omit<Tile, 'onPress'> {
+  const { t } = useTranslation();
+  const { pending, failed } = useQueueCounts();
+  const isOffline = useIsOffline();
+  const isDownloading = useIsDownloading();
+  const hasError = useSyncStatus((status) => status.errorCode !== null);
+
+  if (failed > 0)
+    return { icon: 'alert-circle-outline', hue: 'red', label: t('sync.failed', { count: failed }) };
+  if (isOffline) {
+    return {
+      icon: 'cloud-offline-outline',
+      hue: 'amber',
+      label: t(pending > 0 ? 'sync.willSendWhenOnline' : 'sync.offline'),
+    };
+  }
+  if (hasError) return { icon: 'warning-outline', hue: 'amber', label: t('sync.interrupted') };
+  if (pending > 0)
+    return {
+      icon: 'cloud-upload-outline',
+      hue: 'blue',
+      label: t('sync.unsynced', { count: pending }),
+    };
+  if (isDownloading)
+    return { icon: 'cloud-download-outline', hue: 'blue', label: t('common.loading') };
+  return { icon: 'cloud-done-outline', hue: 'green', label: t('sync.upToDate') };
+}

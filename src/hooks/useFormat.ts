@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createFormatters, type Formatters } from '@/i18n/formatters';
+
+import { useAccount } from './useSession';
+
+export function useFormat(): Formatters {
+  const { t, i18n } = useTranslation();
+  const { country } = useAccount().organization;
+  return useMemo(() => createFormatters(t, i18n.language, country), [t, i18n.language, country]);
+}

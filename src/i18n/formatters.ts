@@ -1,0 +1,84 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+
+import { type ContactIdentity, getDisplayName } from '@/domain/contacts';
+import { type CountryCode, formatPhoneNumber } from '@/domain/phoneNumbers';
+
+/** A Date, an ISO timestamp, or a `YYYY-MM-DD` calendar date. */
+type DateInput = Date | string;
+
+export interface Formatters {
+  formatNumber(value: number): string;
+  formatPercent(ratio: number): string;
+  /** "Jan 8", with the year if it is not the current one. */
+  formatDate(date: DateInput): string;
+  /** "Friday, January 8". */
+  formatLongDate(date: DateInput): string;
+  formatTime(date: DateInput, timeZone?: string): string;
+  /** "Today", "Tomorrow", "Yesterday", "3 days ago", or the date. */
+  formatRelativeDay(date: DateInput): string;
+  /** "Today, 11:30 AM". */
+  formatDateTime(date: DateInput): string;
+  /** "about 2 min". */
+  formatApproximateDuration(seconds: number): string;
+  formatPhone(storedPhone: string): string;
+  formatContactName(contact: ContactIdentity): string;
+}
+
+// Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+function parseDate(date: DateInput): Date {
+  return typeof date === 'string' ? parseISO(date) : date;
+}
+
+function formatDateParts(
+  locale: string,
+  date: DateInput,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const cacheKey = locale + JSON.stringify(options);
+  const dateFormat = dateFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  dateFormats.set(cacheKey, dateFormat);
+  return dateFormat.format(parseDate(date));
+}
+
+export function createFormatters(t: TFunction, locale: string, country: CountryCode): Formatters {
+  function formatDate(date: DateInput): string {
+    const year = isThisYear(parseDate(date)) ? undefined : 'numeric';
+    return formatDateParts(locale, date, { year, month: 'short', day: 'numeric' });
+  }
+
+  function formatTime(date: DateInput, timeZone?: string): string {
+    return formatDateParts(locale, date, { hour: 'numeric', minute: '2-digit', timeZone });
+  }
+
+  function formatRelativeDay(date: DateInput): string {
+    const elapsedDays = differenceInCalendarDays(new Date(), parseDate(date));
+    if (elapsedDays === -1) return t('time.tomorrow');
+    if (elapsedDays === 0) return t('time.today');
+    if (elapsedDays === 1) return t('time.yesterday');
+    if (elapsedDays > 1 && elapsedDays < 7) return t('time.daysAgo', { count: elapsedDays });
+    return formatDate(date);
+  }
+
+  return {
+    formatNumber: (value) => value.toLocaleString(locale),
+    formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
+    formatDate,
+    formatLongDate: (date) =>
+      formatDateParts(locale, date, { weekday: 'long', month: 'long', day: 'numeric' }),
+    formatTime,
+    formatRelativeDay,
+    formatDateTime: (date) =>
+      t('time.dayAndTime', { day: formatRelativeDay(date), time: formatTime(date) }),
+    formatApproximateDuration: (seconds) =>
+      seconds < 60
+        ? t('time.aboutSeconds', { seconds: Math.max(seconds, 1) })
+        : t('time.aboutMinutes', { minutes: Math.round(seconds / 60) }),
+    formatPhone: (storedPhone) => formatPhoneNumber(storedPhone, country),
+    formatContactName: (contact) => getDisplayName(contact, country),
+  };
+}

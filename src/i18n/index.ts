@@ -1,0 +1,49 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import type { Language } from '@/domain/apiTypes';
+
+import type english from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+interface LanguageDefinition {
+  nativeName: string;
+  loadTranslations(): Promise<{ default: object }>;
+}
+
+export const LANGUAGES: Record<Language, LanguageDefinition> = {
+  en: { nativeName: 'English', loadTranslations: () => import('./locales/en') },
+  es: { nativeName: 'Español', loadTranslations: () => import('./locales/es') },
+};
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
+
+export const i18n = createInstance();
+void i18n
+  .use(initReactI18next)
+  .init({ lng: 'en', resources: {}, interpolation: { escapeValue: false } });
+
+export function getLanguage(locale: string): Language {
+  return findLanguage(locale) ?? 'en';
+}
+
+/** Activates `language`, or if null the first supported one of `deviceLocales`, with its region. */
+export async function activateLocale(
+  language: Language | null,
+  deviceLocales: readonly string[],
+): Promise<void> {
+  const activeLanguage = language ?? deviceLocales.map(findLanguage).find(Boolean) ?? 'en';
+  const locale = deviceLocales.find((candidate) => findLanguage(candidate) === activeLanguage);
+  const translations = await LANGUAGES[activeLanguage].loadTranslations();
+  i18n.addResourceBundle(activeLanguage, 'translation', translations.default);
+  await i18n.changeLanguage(locale ?? activeLanguage);
+}
+
+function findLanguage(locale: string): Language | undefined {
+  return LANGUAGE_CODES.find((code) => code === locale.split('-')[0]);
+}
