@@ -1,0 +1,44 @@
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppRoot } from '@/AppRoot';
+import type { Gateways } from '@/gateways';
+import { sqliteDatabase } from '@/gateways/device/database';
+import { createSocketRealtime } from '@/gateways/device/realtime';
+
+import { fakeGateways } from './gateways';
+import { createHttpConfig, followBrowserConnectivity } from './gateways/network';
+import { SystemOverlays } from './gateways/SystemOverlays';
+import { adoptInjectedAccount } from './injectedAccount';
+import { DevPanel } from './panel/DevPanel';
+import { TestLogins } from './panel/TestLogins';
+import { getUrl } from './urls';
+
+const gateways: Gateways = {
+  ...fakeGateways,
+  database: sqliteDatabase,
+  http: createHttpConfig(getUrl('api'), 'xhr'),
+  realtime: createSocketRealtime(getUrl('api')),
+};
+
+followBrowserConnectivity();
+const accountAdoption = adoptInjectedAccount(gateways);
+
+export function DevApp(): ReactNode {
+  use(accountAdoption);
+  return (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        <AppRoot gateways={gateways} />
+        <TestLogins gateways={gateways} />
+        <SystemOverlays />
+      </View>
+      <DevPanel />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: '#CBD5E1' },
+  phone: { flex: 1, width: '100%', maxWidth: 430, overflow: 'hidden' },
+});

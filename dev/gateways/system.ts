@@ -1,0 +1,14 @@
+import type { SystemGateway } from '@/gateways/system';
+import { showToast } from '@/hooks/toast';
+
+export const browserSystem: SystemGateway = {
+  createId: () => crypto.randomUUID(),
+  openUrl: async (url) => void open(url, '_blank', 'noopener'),
+  openSettings: async () => showToast('info', 'Change permissions in the dev panel.'),
+  shareText: async (text) =>
+    showToast('info', `Share sheet: ${text}`, {
+      label: 'Copy',
+      onPress: () => navigator.clipboard.writeText(text),
+    }),
+  playSuccessHaptic: () => undefined,
+};

@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import './browserPolyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from './DevApp';
+
+registerRootComponent(DevApp);

@@ -1,0 +1,20 @@
+// Starts the backend with its stand-ins, and the app. Ctrl-C stops them all.
+import { concurrently } from 'concurrently';
+
+import { getPort } from './urls';
+
+const portBase = Number(process.env.PORT_BASE ?? 8080);
+const expoArguments = process.argv.slice(2).join(' ');
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'npm run -s dev:server' },
+    {
+      name: 'app',
+      command: `expo start dev --port ${getPort('app', portBase)} ${expoArguments}`,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+);
+result.catch(() => process.exit(1));
