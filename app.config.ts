@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    permissions: ['android.permission.CALL_PHONE'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_BACKGROUND },
   },
   extra: { apiUrl: process.env.API_URL },

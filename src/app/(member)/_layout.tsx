@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { JoinForm } from '@/components/auth/JoinForm';
 import { OnboardingForm } from '@/components/auth/OnboardingForm';
 import { OutcomeSheet } from '@/components/dialer/OutcomeSheet';
+import { BackgroundWork } from '@/components/shell/BackgroundWork';
 import { SessionProviders } from '@/components/shell/SessionProviders';
 import { useAccount } from '@/hooks/useSession';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
@@ -28,6 +29,7 @@ function MemberNavigator(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <OutcomeSheet />
+      <BackgroundWork />
     </>
   );
 }

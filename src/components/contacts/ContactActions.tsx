@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,18 @@ export function ContactActions({ contact }: { contact: ContactWithStatus }): Rea
         icon="call"
         hue="green"
         onPress={() => placeCall.run({ contactId })}
+      />
+      <HeaderAction
+        label={t('contacts.sms')}
+        icon="chatbubble"
+        hue="cyan"
+        onPress={() => router.push(`/contacts/${contactId}/text`)}
+      />
+      <HeaderAction
+        label={t('contactFields.email')}
+        icon="mail"
+        hue="violet"
+        onPress={() => router.push(`/contacts/${contactId}/email`)}
       />
       <HeaderAction
         label={t('contacts.note')}

@@ -5,10 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
+import { useAccount } from '@/hooks/useSession';
 import type { ContactWithStatus } from '@/services/contactQueries';
 import { deleteContact, setContactDnc } from '@/services/contacts';
 
+import { useSaveToPhoneActions } from '../addressBook/useAddressBookActions';
 import { ActionSheet, Avatar, ConfirmDialog, type Tile } from '../common';
+import { AttachMediaSheet } from '../media/AttachMediaSheet';
+import { SendTemplateSheet } from '../messages/SendTemplateSheet';
+import { AssignSheet } from '../team/AssignSheet';
 
 interface ContactMenuProps {
   contact: ContactWithStatus;
@@ -20,6 +25,11 @@ export function ContactMenu({ contact, isOpen, onClose }: ContactMenuProps): Rea
   const { t } = useTranslation();
   const name = useFormat().formatContactName(contact);
   const contactId = contact.id;
+  const { isManager } = useAccount();
+  const saveToPhoneActions = useSaveToPhoneActions(contactId);
+  const templateSheet = useDisclosure();
+  const mediaSheet = useDisclosure();
+  const assignSheet = useDisclosure();
   const deleteDialog = useDisclosure();
   const allowCallsDialog = useDisclosure();
   const setDnc = useAction(setContactDnc);
@@ -28,7 +38,51 @@ export function ContactMenu({ contact, isOpen, onClose }: ContactMenuProps): Rea
     onSuccess: router.back,
   });
 
+  const assignAction: Tile = {
+    label: t('contacts.assign'),
+    icon: 'swap-horizontal-outline',
+    hue: 'blue',
+    onPress: assignSheet.open,
+  };
   const actions: Tile[] = [
+    {
+      label: t('contacts.sendTemplate'),
+      icon: 'chatbox-ellipses-outline',
+      hue: 'pink',
+      onPress: templateSheet.open,
+    },
+    {
+      label: t('contacts.attachMedia'),
+      icon: 'attach-outline',
+      hue: 'violet',
+      onPress: mediaSheet.open,
+    },
+    {
+      label: t('contacts.newTask'),
+      icon: 'checkbox-outline',
+      hue: 'amber',
+      onPress: () => router.push(`/tasks/new?contactId=${contactId}`),
+    },
+    {
+      label: t('contacts.newInvoice'),
+      icon: 'receipt-outline',
+      hue: 'green',
+      onPress: () => router.push(`/invoices/new?contactId=${contactId}`),
+    },
+    {
+      label: t('contacts.locate'),
+      icon: 'map-outline',
+      hue: 'cyan',
+      onPress: () => router.push(`/contacts/${contactId}/map`),
+    },
+    {
+      label: t('modules.checkIn'),
+      icon: 'location-outline',
+      hue: 'red',
+      onPress: () => router.push(`/check-in?contactId=${contactId}`),
+    },
+    ...saveToPhoneActions,
+    ...(isManager ? [assignAction] : []),
     contact.isBlocked
       ? {
           label: t('contacts.allowCalls'),
@@ -53,6 +107,21 @@ export function ContactMenu({ contact, isOpen, onClose }: ContactMenuProps): Rea
         actions={actions}
         isOpen={isOpen}
         onClose={onClose}
+      />
+      <SendTemplateSheet
+        contactId={contactId}
+        isOpen={templateSheet.isOpen}
+        onClose={templateSheet.close}
+      />
+      <AttachMediaSheet
+        contactId={contactId}
+        isOpen={mediaSheet.isOpen}
+        onClose={mediaSheet.close}
+      />
+      <AssignSheet
+        contactIds={[contactId]}
+        isOpen={assignSheet.isOpen}
+        onClose={assignSheet.close}
       />
       <ConfirmDialog
         isOpen={allowCallsDialog.isOpen}

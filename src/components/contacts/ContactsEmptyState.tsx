@@ -29,6 +29,11 @@ export function ContactsEmptyState({
         message={t(`emptyStageMessages.${stage}`)}
         actions={[
           {
+            label: t('modules.import'),
+            icon: 'download-outline',
+            onPress: () => router.push('/contacts/import'),
+          },
+          {
             label: t('contacts.new'),
             icon: 'person-add-outline',
             onPress: () => router.push('/contacts/new'),

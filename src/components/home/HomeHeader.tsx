@@ -11,6 +11,7 @@ import { useAccount } from '@/hooks/useSession';
 import { countCallsSince } from '@/services/activities';
 
 import { Column, HeaderButton, HeaderSurface, Row, StatTile, Text } from '../common';
+import { CollectedTodayTile } from '../finance/CollectedTodayTile';
 import { UnsyncedPill } from '../sync/UnsyncedPill';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -58,6 +59,7 @@ export function HomeHeader(): ReactNode {
           value={formatNumber(counts?.connectedCount ?? 0)}
           isOnHeader
         />
+        <CollectedTodayTile />
       </Row>
     </HeaderSurface>
   );

@@ -11,6 +11,8 @@ import { Icon, Text, Touchable } from '../common';
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: 'home' },
   { routeName: 'contacts', labelKey: 'tabs.contacts', icon: 'people' },
+  { routeName: 'campaigns', labelKey: 'tabs.campaigns', icon: 'call' },
+  { routeName: 'tasks', labelKey: 'tabs.tasks', icon: 'checkbox' },
   { routeName: 'more', labelKey: 'tabs.more', icon: 'grid' },
 ] as const;
 

@@ -6,6 +6,7 @@ import { Header, HeaderButton, RecordList, Screen, UnderlineTabs } from '@/compo
 import { ContactRow } from '@/components/contacts/ContactRow';
 import { ContactSearchBar } from '@/components/contacts/ContactSearchBar';
 import { ContactsEmptyState } from '@/components/contacts/ContactsEmptyState';
+import { ContactsMenuButton } from '@/components/contacts/ContactsMenuButton';
 import type { Stage } from '@/domain/apiTypes';
 import { useContactSearch, useStageCounts } from '@/hooks/useContacts';
 import { setContactFilter, useContactFilterStore } from '@/stores/contactFilter';
@@ -25,6 +26,7 @@ export default function ContactsScreen(): ReactNode {
       hasBackButton={false}
       actions={
         <>
+          <ContactsMenuButton />
           <HeaderButton
             icon="add"
             label={t('contacts.add')}

@@ -8,6 +8,9 @@ import { ContactFields } from '@/components/contacts/ContactFields';
 import { ContactSummary } from '@/components/contacts/ContactSummary';
 import { ContactTimeline } from '@/components/contacts/ContactTimeline';
 import { DetailScreen } from '@/components/detail/DetailScreen';
+import { ContactInvoices } from '@/components/invoices/ContactInvoices';
+import { ContactMedia } from '@/components/media/ContactMedia';
+import { ContactTasks } from '@/components/tasks/ContactTasks';
 import { useContact } from '@/hooks/useContacts';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -43,6 +46,17 @@ export default function ContactScreen(): ReactNode {
               value: 'details',
               label: t('contacts.details'),
               content: <ContactFields contact={contact} />,
+            },
+            { value: 'tasks', label: t('tabs.tasks'), content: <ContactTasks contactId={id} /> },
+            {
+              value: 'media',
+              label: t('contacts.media'),
+              content: <ContactMedia contactId={id} />,
+            },
+            {
+              value: 'invoices',
+              label: t('modules.invoices'),
+              content: <ContactInvoices contactId={id} />,
             },
           ]}
         />

@@ -1,4 +1,4 @@
-"""Create accounts and contacts"""
+"""Create the initial schema"""
 
 import sqlalchemy as sa
 from alembic import op

@@ -1,0 +1,3 @@
+export class FakePushGateway {}
+
+export const fakePush = new FakePushGateway();

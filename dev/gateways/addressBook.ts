@@ -1,0 +1,3 @@
+import type { AddressBookGateway } from '@/gateways/addressBook';
+
+export const fakeAddressBook: AddressBookGateway = {};

@@ -1,0 +1,7 @@
+import type { BillingGateway } from '@/gateways/billing';
+
+export const fakeBilling: BillingGateway = {};
+
+export function FakeStoreSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { LocationGateway } from '@/gateways/location';
+
+export const fakeLocation: LocationGateway = {};

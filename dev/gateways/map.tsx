@@ -1,0 +1,3 @@
+import type { MapGateway } from '@/gateways/map';
+
+export const fakeMap: MapGateway = {};

@@ -1,0 +1,7 @@
+import type { MediaGateway } from '@/gateways/media';
+
+export const fakeMedia: MediaGateway = {};
+
+export function FakeCamera(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { NotificationGateway } from '@/gateways/notifications';
+
+export const fakeNotifications: NotificationGateway = {};
+
+export function FakeNotificationBanner(): null {
+  return null;
+}

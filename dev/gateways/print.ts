@@ -1,0 +1,3 @@
+import type { PrintGateway } from '@/gateways/print';
+
+export const fakePrint: PrintGateway = {};

@@ -1,0 +1,3 @@
+export default function CampaignsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TasksScreen(): null {
+  return null;
+}

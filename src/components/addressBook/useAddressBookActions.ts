@@ -1,0 +1,9 @@
+import type { Tile } from '../common';
+
+export function useSaveToPhoneActions(_contactId: string): Tile[] {
+  return [];
+}
+
+export function useAddressBookMenuActions(): Tile[] {
+  return [];
+}

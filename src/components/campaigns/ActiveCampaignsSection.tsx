@@ -1,0 +1,3 @@
+export function ActiveCampaignsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContactsMenuButton(): null {
+  return null;
+}

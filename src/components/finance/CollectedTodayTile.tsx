@@ -1,0 +1,3 @@
+export function CollectedTodayTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContactInvoices(_props: { contactId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContactMedia(_props: { contactId: string }): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function SendTemplateSheet(_props: {
+  contactId: string;
+  isOpen: boolean;
+  onClose(): void;
+}): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/hooks/useSession';
+
+import { ListRow, RowGroup, Section } from '../common';
+
+export function CompanySection(): ReactNode {
+  const { t } = useTranslation();
+  const { name, salesforceConnected } = useAccount().organization;
+  return (
+    <Section title={t('entities.organization')}>
+      <RowGroup>
+        <ListRow
+          icon="business-outline"
+          title={t('settings.companyDetails')}
+          detail={name}
+          onPress={() => router.push('/settings/organization')}
+        />
+        <ListRow
+          icon="time-outline"
+          hue="amber"
+          title={t('settings.callingHours')}
+          onPress={() => router.push('/settings/calling-hours')}
+        />
+        <ListRow
+          icon="cloud-outline"
+          hue="cyan"
+          title={t('settings.salesforce')}
+          detail={t(salesforceConnected ? 'settings.connected' : 'settings.notConnected')}
+          onPress={() => router.push('/settings/salesforce')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export function ContactTasks(_props: { contactId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AddressBookGateway } from '../addressBook';
+
+export const deviceAddressBook: AddressBookGateway = {};

@@ -1,0 +1,3 @@
+import type { LocationGateway } from '../location';
+
+export const deviceLocation: LocationGateway = {};

@@ -1,0 +1,3 @@
+import type { MapGateway } from '../map';
+
+export const deviceMap: MapGateway = {};

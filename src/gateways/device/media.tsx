@@ -1,0 +1,3 @@
+import type { MediaGateway } from '../media';
+
+export const deviceMedia: MediaGateway = {};

@@ -1,0 +1,3 @@
+import type { NotificationGateway } from '../notifications';
+
+export const deviceNotifications: NotificationGateway = {};

@@ -1,0 +1,3 @@
+import type { PrintGateway } from '../print';
+
+export const devicePrint: PrintGateway = {};

@@ -1,0 +1,3 @@
+import type { SmsGateway } from '../sms';
+
+export const deviceSms: SmsGateway = {};
