@@ -52,6 +52,25 @@ CREATE TABLE `pendingCalls` (
 	`returnedAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `campaigns` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`ownerId` text NOT NULL,
+	`name` text NOT NULL,
+	`listId` text,
+	`sourceCampaignId` text,
+	`mode` text NOT NULL,
+	`answerTemplateId` text,
+	`noAnswerTemplateId` text,
+	`callScript` text DEFAULT '' NOT NULL,
+	`status` text DEFAULT 'draft' NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL,
+	`exclusionCounts` text DEFAULT '{}' NOT NULL,
+	`createdAt` text NOT NULL,
+	`queue` text DEFAULT '[]' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `campaignsByOwner` ON `campaigns` (`ownerId`,`status`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
