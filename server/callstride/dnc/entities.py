@@ -1,5 +1,7 @@
+from callstride.contacts.rules import contacts_written
 from callstride.dnc.models import DncEntry
 from callstride.dnc.schemas import DncEntryFields, DncEntryRecord
+from callstride.dnc.service import record_opt_outs
 from callstride.sync.entity import SyncedEntity
 
 DNC_ENTRY = SyncedEntity(
@@ -14,3 +16,5 @@ DNC_ENTRY = SyncedEntity(
 )
 
 ENTITIES = [DNC_ENTRY]
+
+contacts_written.connect(record_opt_outs)

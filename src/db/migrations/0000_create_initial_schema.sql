@@ -150,3 +150,17 @@ CREATE TABLE `syncState` (
 	`clockOffsetMs` integer NOT NULL,
 	`lastSyncedAt` text
 );
+--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`ownerId` text NOT NULL,
+	`contactId` text,
+	`title` text NOT NULL,
+	`dueAt` text NOT NULL,
+	`remindMinutesBefore` integer,
+	`done` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `tasksByOwner` ON `tasks` (`ownerId`,`done`,`dueAt`);--> statement-breakpoint
+CREATE INDEX `tasksByContact` ON `tasks` (`contactId`);
