@@ -127,6 +127,54 @@ CREATE TABLE `listMemberships` (
 );
 --> statement-breakpoint
 CREATE INDEX `listMembershipsByList` ON `listMemberships` (`listId`,`contactId`);--> statement-breakpoint
+CREATE TABLE `bulkSends` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`channel` text NOT NULL,
+	`listName` text NOT NULL,
+	`templateName` text NOT NULL,
+	`status` text DEFAULT 'active' NOT NULL,
+	`retriedAt` text,
+	`createdBy` text NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `emailMessages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`senderId` text NOT NULL,
+	`contactId` text NOT NULL,
+	`bulkSendId` text,
+	`recipient` text NOT NULL,
+	`status` text DEFAULT 'queued' NOT NULL,
+	`reason` text,
+	`createdAt` text NOT NULL,
+	`activityId` text,
+	`subject` text DEFAULT '' NOT NULL,
+	`body` text DEFAULT '' NOT NULL,
+	`mediaId` text
+);
+--> statement-breakpoint
+CREATE INDEX `emailMessagesByBulkSend` ON `emailMessages` (`bulkSendId`,`status`,`reason`);--> statement-breakpoint
+CREATE TABLE `emailOptOuts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`email` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `emailOptOutsByEmail` ON `emailOptOuts` (`email`);--> statement-breakpoint
+CREATE TABLE `queuedTexts` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`bulkSendId` text NOT NULL,
+	`contactId` text NOT NULL,
+	`recipient` text NOT NULL,
+	`body` text NOT NULL,
+	`mediaId` text,
+	`status` text DEFAULT 'queued' NOT NULL,
+	`reason` text
+);
+--> statement-breakpoint
+CREATE INDEX `queuedTextsByBulkSend` ON `queuedTexts` (`bulkSendId`,`status`);--> statement-breakpoint
 CREATE TABLE `syncOps` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -163,4 +211,14 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasksByOwner` ON `tasks` (`ownerId`,`done`,`dueAt`);--> statement-breakpoint
-CREATE INDEX `tasksByContact` ON `tasks` (`contactId`);
+CREATE INDEX `tasksByContact` ON `tasks` (`contactId`);--> statement-breakpoint
+CREATE TABLE `templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`name` text NOT NULL,
+	`channel` text NOT NULL,
+	`subject` text,
+	`body` text NOT NULL,
+	`mediaId` text,
+	`createdBy` text NOT NULL
+);
