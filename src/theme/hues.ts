@@ -1,4 +1,5 @@
 import type { ActivityType, OpPayload, Outcome, Stage } from '@/domain/apiTypes';
+import type { ActivityGroup } from '@/domain/reports';
 
 import type { Hue } from './tokens';
 
@@ -36,6 +37,17 @@ export const ACTIVITY_HUES: Record<ActivityType, Hue> = {
   edit: 'slate',
   delete: 'slate',
   dnc_change: 'red',
+};
+
+export const ACTIVITY_GROUP_HUES: Record<ActivityGroup, Hue> = {
+  calls: ACTIVITY_HUES.call,
+  messages: ACTIVITY_HUES.sms,
+  notesAndTasks: ACTIVITY_HUES.note,
+  stageChanges: ACTIVITY_HUES.stage_change,
+  checkIns: ACTIVITY_HUES.check_in,
+  payments: ACTIVITY_HUES.payment,
+  invoices: ACTIVITY_HUES.invoice_sent,
+  recordChanges: ACTIVITY_HUES.edit,
 };
 
 const AVATAR_HUES: Hue[] = ['blue', 'green', 'amber', 'violet', 'cyan', 'pink'];

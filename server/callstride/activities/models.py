@@ -27,10 +27,24 @@ ActivityType = Literal[
     "dnc_change",
 ]
 
+# A literal, because a prepared statement cannot match a bound parameter to a partial index.
+IS_NOT_BLOCKED = sa.text("""NOT meta @> '{"blocked": true}'""")
+
 
 class Activity(SyncedModel):
     __tablename__ = "activities"
-    __table_args__ = (build_sync_index(), sa.Index(None, "contact_id", "at"))
+    __table_args__ = (
+        build_sync_index(),
+        sa.Index(None, "contact_id", "at"),
+        # Covers the report queries, which therefore read no table rows.
+        sa.Index(
+            None,
+            "org_id",
+            "at",
+            postgresql_include=["rep_id", "contact_id", "type", "outcome"],
+            postgresql_where=IS_NOT_BLOCKED,
+        ),
+    )
 
     rep_id: Mapped[UUID]
     contact_id: Mapped[UUID | None]

@@ -68,6 +68,14 @@ def upgrade() -> None:
         op.f("ix_activities_contact_id_at"), "activities", ["contact_id", "at"], unique=False
     )
     op.create_index(
+        op.f("ix_activities_org_id_at"),
+        "activities",
+        ["org_id", "at"],
+        unique=False,
+        postgresql_include=["rep_id", "contact_id", "type", "outcome"],
+        postgresql_where=sa.text("NOT meta @> '{\"blocked\": true}'"),
+    )
+    op.create_index(
         op.f("ix_activities_org_id_sync_version_id"),
         "activities",
         ["org_id", "sync_version", "id"],
@@ -132,6 +140,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_campaigns_owner_id"), "campaigns", ["owner_id"], unique=False)
+    op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("is_address_approximate", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_updated_at", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_check_ins_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+    )
+    op.create_index(op.f("ix_check_ins_contact_id"), "check_ins", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_check_ins_org_id_sync_version_id"),
+        "check_ins",
+        ["org_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_check_ins_rep_id_at"), "check_ins", ["rep_id", "at"], unique=False)
     op.create_table(
         "contact_lists",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -71,6 +71,21 @@ CREATE TABLE `campaigns` (
 );
 --> statement-breakpoint
 CREATE INDEX `campaignsByOwner` ON `campaigns` (`ownerId`,`status`);--> statement-breakpoint
+CREATE TABLE `checkIns` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`repId` text NOT NULL,
+	`contactId` text,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`accuracyM` real NOT NULL,
+	`address` text,
+	`isAddressApproximate` integer DEFAULT false NOT NULL,
+	`note` text,
+	`at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `checkInsByRep` ON `checkIns` (`repId`,`at`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -175,6 +190,13 @@ CREATE TABLE `queuedTexts` (
 );
 --> statement-breakpoint
 CREATE INDEX `queuedTextsByBulkSend` ON `queuedTexts` (`bulkSendId`,`status`);--> statement-breakpoint
+CREATE TABLE `cachedReports` (
+	`cacheKey` text PRIMARY KEY NOT NULL,
+	`period` text NOT NULL,
+	`data` text NOT NULL,
+	`fetchedAt` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `syncOps` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
