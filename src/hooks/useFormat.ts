@@ -7,6 +7,9 @@ import { useAccount } from './useSession';
 
 export function useFormat(): Formatters {
   const { t, i18n } = useTranslation();
-  const { country } = useAccount().organization;
-  return useMemo(() => createFormatters(t, i18n.language, country), [t, i18n.language, country]);
+  const { country, currency } = useAccount().organization;
+  return useMemo(
+    () => createFormatters(t, i18n.language, country, currency),
+    [t, i18n.language, country, currency],
+  );
 }

@@ -16,13 +16,14 @@ export function getActivityTitle(t: TFunction, activity: OpPayload<'activity'>):
   return meta.event ? t(`activityEvents.${meta.event}`, { defaultValue: typeTitle }) : typeTitle;
 }
 
-/** Returns the short facts of an activity: `meta.label` and the call's duration. */
+/** Returns the short facts of an activity: `meta.label`, the amount and the call's duration. */
 export function getActivityDetails(
   formatters: Formatters,
-  { label, durationSeconds }: ActivityMeta,
+  { label, amountMinor, durationSeconds }: ActivityMeta,
 ): string[] {
   return [
     typeof label === 'string' ? label : '',
+    typeof amountMinor === 'number' ? formatters.formatMoney(amountMinor) : '',
     typeof durationSeconds === 'number'
       ? formatters.formatApproximateDuration(durationSeconds)
       : '',

@@ -4,6 +4,8 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import { type ContactIdentity, getDisplayName } from '@/domain/contacts';
+import { TAX_RATE_DIGITS } from '@/domain/invoices';
+import { convertToMajorUnits, getCurrencyDigits } from '@/domain/money';
 import { type CountryCode, formatPhoneNumber } from '@/domain/phoneNumbers';
 
 /** A Date, an ISO timestamp, or a `YYYY-MM-DD` calendar date. */
@@ -12,8 +14,16 @@ type DateInput = Date | string;
 export interface Formatters {
   formatNumber(value: number): string;
   formatPercent(ratio: number): string;
+  /** "$1,180.80", in the organization's currency with its ISO 4217 digits. */
+  formatMoney(amountMinor: number): string;
+  /** "$1,181", for chart axes. */
+  formatRoundedMoney(amountMinor: number): string;
+  /** "8.875%". */
+  formatTaxRate(taxRatePct: number): string;
   /** "Jan 8", with the year if it is not the current one. */
   formatDate(date: DateInput): string;
+  /** "Jan 8, 2027". */
+  formatDateWithYear(date: DateInput): string;
   /** "Friday, January 8". */
   formatLongDate(date: DateInput): string;
   formatTime(date: DateInput, timeZone?: string): string;
@@ -27,7 +37,8 @@ export interface Formatters {
   formatContactName(contact: ContactIdentity): string;
 }
 
-// Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
+// Constructing an Intl formatter takes milliseconds on Hermes.
+const currencyFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 function parseDate(date: DateInput): Date {
@@ -45,7 +56,31 @@ function formatDateParts(
   return dateFormat.format(parseDate(date));
 }
 
-export function createFormatters(t: TFunction, locale: string, country: CountryCode): Formatters {
+function formatCurrency(
+  locale: string,
+  amountMinor: number,
+  currency: string,
+  digits: number,
+): string {
+  const cacheKey = locale + currency + digits;
+  const currencyFormat =
+    currencyFormats.get(cacheKey) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  currencyFormats.set(cacheKey, currencyFormat);
+  return currencyFormat.format(convertToMajorUnits(amountMinor, currency));
+}
+
+export function createFormatters(
+  t: TFunction,
+  locale: string,
+  country: CountryCode,
+  currency: string,
+): Formatters {
   function formatDate(date: DateInput): string {
     const year = isThisYear(parseDate(date)) ? undefined : 'numeric';
     return formatDateParts(locale, date, { year, month: 'short', day: 'numeric' });
@@ -67,7 +102,17 @@ export function createFormatters(t: TFunction, locale: string, country: CountryC
   return {
     formatNumber: (value) => value.toLocaleString(locale),
     formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
+    formatMoney: (amountMinor) =>
+      formatCurrency(locale, amountMinor, currency, getCurrencyDigits(currency)),
+    formatRoundedMoney: (amountMinor) => formatCurrency(locale, amountMinor, currency, 0),
+    formatTaxRate: (taxRatePct) =>
+      (taxRatePct / 100).toLocaleString(locale, {
+        style: 'percent',
+        maximumFractionDigits: TAX_RATE_DIGITS,
+      }),
     formatDate,
+    formatDateWithYear: (date) =>
+      formatDateParts(locale, date, { year: 'numeric', month: 'short', day: 'numeric' }),
     formatLongDate: (date) =>
       formatDateParts(locale, date, { weekday: 'long', month: 'long', day: 'numeric' }),
     formatTime,

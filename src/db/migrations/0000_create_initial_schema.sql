@@ -125,6 +125,57 @@ CREATE TABLE `dncEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `dncEntriesByPhone` ON `dncEntries` (`phone`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`contactId` text NOT NULL,
+	`createdBy` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`discountMinor` integer DEFAULT 0 NOT NULL,
+	`taxRatePct` real DEFAULT 0 NOT NULL,
+	`dueAt` text NOT NULL,
+	`issuedAt` text,
+	`voidedAt` text,
+	`subtotalMinor` integer NOT NULL,
+	`taxMinor` integer NOT NULL,
+	`totalMinor` integer NOT NULL,
+	`paidMinor` integer DEFAULT 0 NOT NULL,
+	`number` text,
+	`customerName` text,
+	`customerAddress` text,
+	`paymentLinkUrl` text,
+	`note` text DEFAULT '' NOT NULL,
+	`lines` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoicesByCreation` ON `invoices` (`createdAt`);--> statement-breakpoint
+CREATE INDEX `invoicesByContact` ON `invoices` (`contactId`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`name` text NOT NULL,
+	`sku` text,
+	`unitPriceMinor` integer NOT NULL,
+	`taxRatePct` real DEFAULT 0 NOT NULL,
+	`searchText` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `itemsBySearchText` ON `items` (`searchText`);--> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`invoiceId` text NOT NULL,
+	`repId` text NOT NULL,
+	`amountMinor` integer NOT NULL,
+	`method` text NOT NULL,
+	`reference` text DEFAULT '' NOT NULL,
+	`at` text NOT NULL,
+	`reversedPaymentId` text,
+	`externalId` text
+);
+--> statement-breakpoint
+CREATE INDEX `paymentsByInvoice` ON `payments` (`invoiceId`,`amountMinor`);--> statement-breakpoint
+CREATE INDEX `paymentsByRep` ON `payments` (`repId`,`at`);--> statement-breakpoint
 CREATE TABLE `contactLists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

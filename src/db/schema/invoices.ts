@@ -1,1 +1,92 @@
-export {};
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { calculateInvoiceTotals, type InvoiceLine, type PaymentMethod } from '@/domain/invoices';
+import { normalizeSearchText } from '@/domain/search';
+
+import { defineEntity, syncedColumns } from '../entity';
+
+export const items = sqliteTable(
+  'items',
+  {
+    ...syncedColumns,
+    name: text().notNull(),
+    sku: text(),
+    unitPriceMinor: integer().notNull(),
+    taxRatePct: real().notNull().default(0),
+    searchText: text().notNull(),
+  },
+  (table) => [index('itemsBySearchText').on(table.searchText)],
+);
+
+export const invoices = sqliteTable(
+  'invoices',
+  {
+    ...syncedColumns,
+    contactId: text().notNull(),
+    createdBy: text().notNull(),
+    createdAt: text().notNull(),
+    discountMinor: integer().notNull().default(0),
+    taxRatePct: real().notNull().default(0),
+    /** A `YYYY-MM-DD` calendar date. */
+    dueAt: text().notNull(),
+    issuedAt: text(),
+    voidedAt: text(),
+    subtotalMinor: integer().notNull(),
+    taxMinor: integer().notNull(),
+    totalMinor: integer().notNull(),
+    /** The server's sum, which omits queued payments. Queries sum the `payments` table. */
+    paidMinor: integer().notNull().default(0),
+    number: text(),
+    customerName: text(),
+    customerAddress: text(),
+    paymentLinkUrl: text(),
+    note: text().notNull().default(''),
+    lines: text({ mode: 'json' }).$type<InvoiceLine[]>().notNull(),
+  },
+  (table) => [
+    index('invoicesByCreation').on(table.createdAt),
+    index('invoicesByContact').on(table.contactId, table.createdAt),
+  ],
+);
+
+export const payments = sqliteTable(
+  'payments',
+  {
+    ...syncedColumns,
+    invoiceId: text().notNull(),
+    repId: text().notNull(),
+    amountMinor: integer().notNull(),
+    method: text().$type<PaymentMethod>().notNull(),
+    reference: text().notNull().default(''),
+    at: text().notNull(),
+    reversedPaymentId: text(),
+    externalId: text(),
+  },
+  (table) => [
+    index('paymentsByInvoice').on(table.invoiceId, table.amountMinor),
+    index('paymentsByRep').on(table.repId, table.at),
+  ],
+);
+
+export type Item = typeof items.$inferSelect;
+export type Invoice = typeof invoices.$inferSelect;
+export type Payment = typeof payments.$inferSelect;
+
+export const itemEntity = defineEntity({
+  entityName: 'item',
+  table: items,
+  deriveColumns: ({ name, sku }) => ({ searchText: normalizeSearchText(`${name}\n${sku ?? ''}`) }),
+});
+
+export const invoiceEntity = defineEntity({
+  entityName: 'invoice',
+  table: invoices,
+  authorColumn: 'createdBy',
+  deriveColumns: calculateInvoiceTotals,
+});
+
+export const paymentEntity = defineEntity({
+  entityName: 'payment',
+  table: payments,
+  authorColumn: 'repId',
+});
