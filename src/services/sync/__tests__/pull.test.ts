@@ -1,0 +1,65 @@
+import { syncState } from '@/db/schema';
+import { createSignedInDevice } from '@dev/testing/device';
+import { buildContact, buildDncEntry } from '@dev/testing/records';
+
+import { findContact } from '../../contactQueries';
+import { createContact, updateContact } from '../../contacts';
+import { pullChanges } from '../pull';
+import { getSyncState } from '../state';
+
+const contact = buildContact({ city: 'Austin' });
+let api, db, session;
+
+beforeEach(async () => {
+  ({ api, db, session } = await createSignedInDevice({ records: { contact: [contact] } }));
+});
+
+test('rule 3: pending edits are replayed over a pulled row', async () => {
+  await updateContact(session, { contactId: contact.id, fields: { city: 'Waco' } });
+  api.saveRecord('contact', { ...contact, company: 'Atlas Homes' });
+
+  await pullChanges(session);
+
+  expect(await findContact(db, contact.id)).toMatchObject({ city: 'Waco', company: 'Atlas Homes' });
+});
+
+test('rule 3: a page that fails to commit changes neither rows nor cursor', async () => {
+  const { cursor } = await getSyncState(db);
+  api.saveRecord('contact', { ...contact, city: 'Waco' });
+  api.saveRecord('dncEntry', buildDncEntry({ phone: null }));
+
+  await expect(pullChanges(session)).rejects.toThrow('dncEntries');
+
+  expect(await findContact(db, contact.id)).toMatchObject({ city: 'Austin' });
+  expect(await getSyncState(db)).toMatchObject({ cursor });
+});
+
+test('a pending edit does not restore a removed record', async () => {
+  await updateContact(session, { contactId: contact.id, fields: { city: 'Waco' } });
+  api.removeRecord('contact', contact.id);
+
+  await pullChanges(session);
+
+  expect(await findContact(db, contact.id)).toBeNull();
+});
+
+test('rule 7: a full download keeps records that exist only in the queue', async () => {
+  const contactId = await createContact(session, { firstName: 'Noah', lastName: '', phones: [] });
+  await db.update(syncState).set({ cursor: '' });
+
+  await pullChanges(session);
+
+  expect(await findContact(db, contactId)).toMatchObject({ firstName: 'Noah' });
+});
+
+test('a full download reports its progress', async () => {
+  await db.update(syncState).set({ cursor: '' });
+  const onProgress = jest.fn();
+
+  await pullChanges(session, { pageSize: 1, onProgress });
+
+  expect(onProgress.mock.calls.flat()).toEqual([
+    { receivedCount: 1, totalCount: 3 },
+    { receivedCount: 2, totalCount: 3 },
+  ]);
+});
