@@ -193,6 +193,30 @@ CREATE TABLE `listMemberships` (
 );
 --> statement-breakpoint
 CREATE INDEX `listMembershipsByList` ON `listMemberships` (`listId`,`contactId`);--> statement-breakpoint
+CREATE TABLE `mediaAssets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`contactId` text,
+	`type` text NOT NULL,
+	`name` text NOT NULL,
+	`mimeType` text NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	`url` text,
+	`uploadState` text DEFAULT 'pending' NOT NULL,
+	`createdBy` text NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `mediaAssetsByContact` ON `mediaAssets` (`contactId`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `mediaUploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`mimeType` text NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`errorCode` text
+);
+--> statement-breakpoint
 CREATE TABLE `bulkSends` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

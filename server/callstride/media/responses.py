@@ -1,0 +1,61 @@
+from http import HTTPStatus
+from pathlib import Path
+from typing import cast, get_args
+
+from flask import Response, make_response, render_template, request, send_file
+
+from callstride.core.errors import ApiError
+from callstride.core.translations import Language, load_translations
+from callstride.media.images import IMAGE_MIME_TYPES
+from callstride.media.models import MediaAsset
+from callstride.media.storage import get_file_path, get_thumbnail_path
+
+# Any other type, HTML and SVG included, could run a script on the API's origin.
+INLINE_MIME_TYPES = IMAGE_MIME_TYPES | {
+    "application/pdf",
+    "audio/aac",
+    "audio/mp4",
+    "audio/mpeg",
+    "audio/ogg",
+    "audio/wav",
+    "audio/x-m4a",
+    "video/mp4",
+    "video/quicktime",
+    "video/webm",
+}
+
+
+def send_asset(asset: MediaAsset) -> Response:
+    return _send_stored_file(get_file_path(asset), asset.name, asset.mime_type)
+
+
+def send_thumbnail(asset: MediaAsset) -> Response:
+    return _send_stored_file(get_thumbnail_path(asset), "thumbnail.webp", "image/webp")
+
+
+def render_unavailable_page(is_pending: bool) -> Response:
+    language = cast(Language, request.accept_languages.best_match(get_args(Language), "en"))
+    translations = load_translations("media", language)
+    reason = "pending" if is_pending else "expired"
+    page = render_template(
+        "media/unavailable.html",
+        language=language,
+        title=translations[f"{reason}_title"],
+        message=translations[f"{reason}_message"],
+    )
+    return make_response(page, HTTPStatus.NOT_FOUND, {"Cache-Control": "no-store"})
+
+
+def _send_stored_file(path: Path, download_name: str, mime_type: str) -> Response:
+    if not path.is_file():
+        raise ApiError(HTTPStatus.NOT_FOUND, "not_found", "MEDIA_DIRECTORY has no such file")
+    is_inline = mime_type in INLINE_MIME_TYPES
+    response = send_file(
+        path,
+        mimetype=mime_type if is_inline else "application/octet-stream",
+        as_attachment=not is_inline,
+        download_name=download_name,
+    )
+    response.cache_control.private = True
+    response.headers.update({"X-Content-Type-Options": "nosniff", "X-Robots-Tag": "noindex"})
+    return response

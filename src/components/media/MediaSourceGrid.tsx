@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGateways } from '@/hooks/useGateways';
+import { useDeniedCapturePermissions } from '@/hooks/useMedia';
+import { type MediaSource, REQUIRED_PERMISSIONS } from '@/services/mediaSources';
+
+import { Button, Notice, type Tile, TileGrid } from '../common';
+import { MEDIA_ICONS } from './MediaThumbnail';
+
+const SOURCES: (Pick<Tile, 'icon' | 'hue'> & { source: MediaSource })[] = [
+  { source: 'photo', icon: 'camera-outline', hue: 'blue' },
+  { source: 'video', ...MEDIA_ICONS.video },
+  { source: 'voice', ...MEDIA_ICONS.audio },
+  { source: 'library', icon: 'images-outline', hue: 'green' },
+  { source: 'file', ...MEDIA_ICONS.document },
+  { source: 'link', ...MEDIA_ICONS.url },
+];
+
+/** Offers each source whose permissions the user has not denied. */
+export function MediaSourceGrid({ onSelect }: { onSelect(source: MediaSource): void }): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useGateways();
+  const deniedPermissions = useDeniedCapturePermissions();
+  const { camera, microphone } = deniedPermissions;
+  const tiles = SOURCES.filter(
+    ({ source }) => !REQUIRED_PERMISSIONS[source].some((name) => deniedPermissions[name]),
+  ).map(({ source, ...tile }) => ({
+    ...tile,
+    label: t(`mediaSources.${source}`),
+    onPress: () => onSelect(source),
+  }));
+  const singleDenialKey = camera ? 'media.cameraDenied' : 'media.microphoneDenied';
+  return (
+    <>
+      <TileGrid tiles={tiles} maxColumnCount={tiles.length === 4 ? 2 : 3} />
+      {(camera || microphone) && (
+        <Notice
+          tone="info"
+          message={t(camera && microphone ? 'media.captureDenied' : singleDenialKey)}
+        >
+          <Button variant="outline" label={t('common.openSettings')} onPress={system.openSettings} />
+        </Notice>
+      )}
+    </>
+  );
+}

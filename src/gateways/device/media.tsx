@@ -1,3 +1,0 @@
-import type { MediaGateway } from '../media';
-
-export const deviceMedia: MediaGateway = {};
