@@ -68,6 +68,6 @@ def _finalize_invoices(invoices: Sequence[Invoice]) -> None:
 def _copy_customer_details(invoice: Invoice, contact: Contact) -> None:
     full_name = f"{contact.first_name} {contact.last_name}".strip()
     invoice.customer_name = full_name or next(iter(contact.phones), "")
-    invoice.customer_address = "\n".join(
-        filter(None, [contact.company, contact.address, contact.city])
-    )
+    address = contact.address or ""
+    city = None if f", {contact.city}" in address else contact.city
+    invoice.customer_address = "\n".join(filter(None, [contact.company, address, city]))

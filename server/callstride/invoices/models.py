@@ -12,6 +12,8 @@ InvoiceStatus = Literal["draft", "sent", "partially_paid", "paid", "void"]
 PaymentMethod = Literal["card", "cash", "check"]
 
 UNPAID_STATUSES: tuple[InvoiceStatus, ...] = ("sent", "partially_paid")
+# Included in indexes, so that the finance report aggregates without reading table rows.
+REPORT_COLUMNS = ["contact_id", "total_minor", "paid_minor"]
 
 
 class Invoice(SyncedModel):
@@ -19,8 +21,8 @@ class Invoice(SyncedModel):
     __table_args__ = (
         build_sync_index(),
         sa.UniqueConstraint("org_id", "sequence_number"),
-        sa.Index(None, "org_id", "issued_at"),
-        sa.Index(None, "org_id", "status", "due_at"),
+        sa.Index(None, "org_id", "issued_at", postgresql_include=["status", *REPORT_COLUMNS]),
+        sa.Index(None, "org_id", "status", "due_at", postgresql_include=REPORT_COLUMNS),
     )
 
     contact_id: Mapped[UUID] = mapped_column(index=True)
@@ -57,7 +59,10 @@ class Payment(SyncedModel):
     """Append-only. A correction or refund is a negative row with `reversed_payment_id`."""
 
     __tablename__ = "payments"
-    __table_args__ = (build_sync_index(), sa.Index(None, "org_id", "at"))
+    __table_args__ = (
+        build_sync_index(),
+        sa.Index(None, "org_id", "at", postgresql_include=["contact_id", "amount_minor"]),
+    )
 
     invoice_id: Mapped[UUID] = mapped_column(index=True)
     # Copied from the invoice before commit, so that the payment follows the contact's owner.

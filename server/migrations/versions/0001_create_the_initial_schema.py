@@ -385,13 +385,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invoices_contact_id"), "invoices", ["contact_id"], unique=False)
     op.create_index(
-        op.f("ix_invoices_org_id_issued_at"), "invoices", ["org_id", "issued_at"], unique=False
+        op.f("ix_invoices_org_id_issued_at"),
+        "invoices",
+        ["org_id", "issued_at"],
+        unique=False,
+        postgresql_include=["status", "contact_id", "total_minor", "paid_minor"],
     )
     op.create_index(
         op.f("ix_invoices_org_id_status_due_at"),
         "invoices",
         ["org_id", "status", "due_at"],
         unique=False,
+        postgresql_include=["contact_id", "total_minor", "paid_minor"],
     )
     op.create_index(
         op.f("ix_invoices_org_id_sync_version_id"),
@@ -564,7 +569,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_contact_id"), "payments", ["contact_id"], unique=False)
     op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
-    op.create_index(op.f("ix_payments_org_id_at"), "payments", ["org_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_org_id_at"),
+        "payments",
+        ["org_id", "at"],
+        unique=False,
+        postgresql_include=["contact_id", "amount_minor"],
+    )
     op.create_index(
         op.f("ix_payments_org_id_sync_version_id"),
         "payments",
