@@ -41,3 +41,24 @@ export async function createManagerAccount(
   });
   return { ...manager, ...account };
 }
+
+/** Invites a rep to the organization of `manager`, signs them in and sets their name. */
+export async function createRepAccount(
+  portBase: number,
+  manager: ApiAccount,
+  name: string,
+): Promise<ApiAccount> {
+  const email = createUniqueEmail();
+  await manager.api.request('post', '/team/invitations', { body: { email } });
+  const rep = await signInThroughApi(portBase, email);
+  const op = {
+    id: randomUUID(),
+    entity: 'member',
+    recordId: rep.member.id,
+    op: 'upsert',
+    payload: { name },
+    updatedAt: new Date().toISOString(),
+  } as const;
+  await rep.api.request('post', '/sync/ops', { body: { ops: [op] } });
+  return { ...rep, member: { ...rep.member, name } };
+}

@@ -70,6 +70,7 @@ class Member(SyncedModel):
     role: Mapped[MemberRole]
     status: Mapped[MemberStatus]
     locale: Mapped[Language] = mapped_column(default="en")
+    invited_at: Mapped[datetime | None]
     joined_at: Mapped[datetime | None]
     last_synced_at: Mapped[datetime | None]
 
