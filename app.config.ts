@@ -1,7 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { permissionPrompts } from './src/i18n/locales/en/core.json';
+
 const APPLICATION_ID = 'com.callstride.app';
 const BRAND_BACKGROUND = '#0B1E3D';
+const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Callstride',
@@ -16,14 +19,42 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    permissions: ['android.permission.CALL_PHONE'],
+    permissions: ['android.permission.CALL_PHONE', 'android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_BACKGROUND },
   },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, hasGoogleMapsKey: Boolean(mapsApiKey) },
   plugins: [
     'expo-router',
     'expo-sqlite',
     'expo-localization',
+    'expo-iap',
+    'expo-image',
+    ['expo-notifications', { icon: './assets/logo.png', color: BRAND_BACKGROUND }],
+    'expo-video',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      { microphonePermission: permissionPrompts.microphone, enableBackgroundPlayback: false },
+    ],
+    ['expo-contacts', { contactsPermission: permissionPrompts.contacts }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionPrompts.camera,
+        microphonePermission: permissionPrompts.microphone,
+        photosPermission: permissionPrompts.photos,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionPrompts.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { iosGoogleMapsApiKey: mapsApiKey, androidGoogleMapsApiKey: mapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

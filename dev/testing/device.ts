@@ -69,6 +69,7 @@ export async function createSignedInDevice(
 function createRealtime(socket: EventEmitter): RealtimeGateway {
   return {
     connect: () => () => undefined,
+    emitEvent: async () => undefined,
     subscribeToEvent(eventName, listener) {
       socket.on(eventName, listener);
       return () => socket.off(eventName, listener);

@@ -25,7 +25,7 @@ def smtp_sink():
 
 
 @pytest.fixture(scope="session")
-def settings(smtp_sink):
+def settings(smtp_sink, tmp_path_factory):
     """Override a field for one test with `monkeypatch.setattr(settings, ...)`."""
     databases.require_services()
     with databases.create_temporary_database() as database_url:
@@ -35,6 +35,7 @@ def settings(smtp_sink):
             redis_url=databases.REDIS_URL,
             redis_key_prefix=databases.get_database_name(database_url),
             public_url="https://api.callstride.example",
+            media_directory=tmp_path_factory.mktemp("media"),
             smtp_host="127.0.0.1",
             smtp_port=smtp_sink.port,
             smtp_security="none",

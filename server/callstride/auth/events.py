@@ -1,3 +1,4 @@
+from flask import session
 from flask_socketio import join_room
 
 from callstride.auth.tokens import verify_token
@@ -12,6 +13,8 @@ def authenticate_socket(auth: object = None) -> bool:
         member = verify_token(token).member
     except ApiError:
         return False
+    # Flask-SocketIO keeps one session per socket, which later event handlers read.
+    session["member_id"] = member.id
     join_room(get_organization_room(member.org_id))
     join_room(get_member_room(member.id))
     return True

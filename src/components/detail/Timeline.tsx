@@ -13,18 +13,30 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Card, Column, Dot, Row, Text } from '../common';
 
+type TimelineEntry = Activity & { contactName?: string };
+
+interface TimelineProps {
+  activities: TimelineEntry[];
+  showsAuthor?: boolean;
+}
+
 /** Activities as dots on a rail. */
-export function Timeline({ activities }: { activities: Activity[] }): ReactNode {
+export function Timeline({ activities, showsAuthor = true }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormat();
   const { memberId } = useSession();
   const teammates = useMembers().filter((member) => member.id !== memberId);
 
-  function getDetailLine(activity: Activity): string {
-    const author = teammates.find((member) => member.id === activity.repId);
+  function getDetailLine(activity: TimelineEntry): string {
+    const author = showsAuthor && teammates.find((member) => member.id === activity.repId);
     const details = getActivityDetails(formatters, activity.meta);
-    return [formatters.formatDateTime(activity.at), ...details, author && getMemberName(author)]
+    return [
+      activity.contactName,
+      formatters.formatDateTime(activity.at),
+      ...details,
+      author && getMemberName(author),
+    ]
       .filter(Boolean)
       .join(' · ');
   }

@@ -14,6 +14,7 @@ export function createSocketRealtime(apiUrl: string): RealtimeGateway {
       socket.connect();
       return () => socket.disconnect();
     },
+    emitEvent: (eventName, ...args) => socket.emitWithAck(eventName, ...args),
     subscribeToEvent(eventName, listener) {
       socket.on(eventName, listener);
       return () => socket.off(eventName, listener);
