@@ -9,6 +9,13 @@ export interface ContactDraft extends Omit<ContactDetails, 'stage'> {
   dnc: boolean;
 }
 
+export interface DraftResult {
+  /** The created contact, or the one that the draft duplicates. */
+  contactId: string;
+  /** The phone number or email that made the draft a duplicate. Null for a created contact. */
+  duplicateKey: string | null;
+}
+
 /** Whether the server accepts the length of every field of `draft`. */
 export function isWithinFieldLimits(draft: ContactDraft): boolean {
   const { firstName, lastName, email, company, city, phones, tags } = draft;

@@ -1,15 +1,43 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { type CountryCode, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
 
 export type { CountryCode };
 
 const E164_PATTERN = /^\+[1-9]\d{5,14}$/;
 // A spreadsheet's scientific notation has lost digits, so the number is unrecoverable.
 const SCIENTIFIC_NOTATION_PATTERN = /\de[+-]?\d+$/i;
+// Rewrites spellings that the parser rejects. The server applies the same table.
+const TEXT_REPLACEMENTS: [RegExp, string][] = [
+  // Text direction marks, which surround a number copied from an address book.
+  [/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, ''],
+  // RFC 3966 parameters. The parser's own phone-context check fails on every second call.
+  [/^(?:tel:)?([^+;]*)((?:;[^;]*)*?);phone-context=(\+[^;]*)/i, '$3 $1$2'],
+  [/;(?!ext=)[a-z-]+=[^;]*/gi, ''],
+  // A plus sign before another one or before an international dialing prefix.
+  [/^\+\s*(?=[+0])/, ''],
+  // A number that was exported as a float.
+  [/^(\d{7,15})\.0$/, '$1'],
+  // French and Portuguese extension labels, and a second extension.
+  [/\b(?:poste|ramal)\b/i, 'ext'],
+  [/\/ ?x.*/, ''],
+];
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+
+function parsePossibleNumber(input: string, country: CountryCode): PhoneNumber | null {
+  let text = input.normalize('NFKC').trim();
+  text = text.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+  for (const [pattern, replacement] of TEXT_REPLACEMENTS) text = text.replace(pattern, replacement);
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return null;
+  const phoneNumber = parsePhoneNumberFromString(text, country);
+  return phoneNumber?.isPossible() ? phoneNumber : null;
+}
 
 export function normalizePhoneNumber(input: string, country: CountryCode): string | null {
-  if (SCIENTIFIC_NOTATION_PATTERN.test(input.trim())) return null;
-  const phoneNumber = parsePhoneNumberFromString(input, country);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  return parsePossibleNumber(input, country)?.number ?? null;
+}
+
+/** Whether `input` has an extension, which its E.164 form omits. */
+export function hasPhoneExtension(input: string, country: CountryCode): boolean {
+  return /[^\d\s()+./-]/.test(input) && Boolean(parsePossibleNumber(input, country)?.ext);
 }
 
 /**

@@ -4,19 +4,12 @@ import { matchAny } from '@/db/bulk';
 import type { Db } from '@/db/database';
 import { type Contact, contactEntity, contacts } from '@/db/schema';
 import type { Stage } from '@/domain/apiTypes';
-import type { ContactDraft } from '@/domain/contactDrafts';
+import type { ContactDraft, DraftResult } from '@/domain/contactDrafts';
 import { type DuplicateCandidate, DuplicateIndex, getDuplicateKeys } from '@/domain/duplicates';
 
 import type { ServiceContext } from './context';
 import { addDncEntries, addOptOut } from './dnc';
 import type { Action } from './sync/action';
-
-export interface DraftResult {
-  /** The created contact, or the one that the draft duplicates. */
-  contactId: string;
-  /** The phone number or email that made the draft a duplicate. Null for a created contact. */
-  duplicateKey: string | null;
-}
 
 /**
  * Adds the creation of each draft that is not a duplicate to `action`, and returns one result per

@@ -1,3 +1,38 @@
-export function ContactsMenuButton(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDisclosure } from '@/hooks/useDisclosure';
+
+import { useAddressBookMenuActions } from '../addressBook/useAddressBookActions';
+import { ActionSheet, HeaderButton, type Tile } from '../common';
+import { ExportSheet } from '../csv/ExportSheet';
+
+export function ContactsMenuButton(): ReactNode {
+  const { t } = useTranslation();
+  const menu = useDisclosure();
+  const exportSheet = useDisclosure();
+  const actions: Tile[] = [
+    {
+      label: t('modules.import'),
+      icon: 'download-outline',
+      hue: 'blue',
+      onPress: () => router.push('/contacts/import'),
+    },
+    { label: t('csvExport.title'), icon: 'share-outline', hue: 'green', onPress: exportSheet.open },
+    ...useAddressBookMenuActions(),
+  ];
+  return (
+    <>
+      <HeaderButton icon="ellipsis-horizontal" label={t('csvExport.menu')} onPress={menu.open} />
+      <ActionSheet
+        isOpen={menu.isOpen}
+        icon="swap-vertical-outline"
+        title={t('csvExport.menu')}
+        actions={actions}
+        onClose={menu.close}
+      />
+      <ExportSheet isOpen={exportSheet.isOpen} onClose={exportSheet.close} />
+    </>
+  );
 }
