@@ -10,7 +10,12 @@ export const SERVER_QUERY_KEY = 'server';
 export function useServerQuery<Data>(
   key: QueryKey,
   fetchData: (session: Session) => Promise<Data>,
+  { getRefetchIntervalMs }: { getRefetchIntervalMs?(data: Data | undefined): number | false } = {},
 ): UseQueryResult<Data> {
   const session = useSession();
-  return useQuery({ queryKey: [SERVER_QUERY_KEY, ...key], queryFn: () => fetchData(session) });
+  return useQuery({
+    queryKey: [SERVER_QUERY_KEY, ...key],
+    queryFn: () => fetchData(session),
+    refetchInterval: (query) => getRefetchIntervalMs?.(query.state.data) ?? false,
+  });
 }

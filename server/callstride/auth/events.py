@@ -1,6 +1,7 @@
 from flask import session
 from flask_socketio import join_room
 
+from callstride.auth.cookies import get_cookie_token
 from callstride.auth.tokens import verify_token
 from callstride.core.errors import ApiError
 from callstride.core.realtime import get_member_room, get_organization_room
@@ -10,7 +11,7 @@ def authenticate_socket(auth: object = None) -> bool:
     """Join the member's rooms, or return False to refuse the connection."""
     token = str(auth.get("token", "")) if isinstance(auth, dict) else ""
     try:
-        member = verify_token(token).member
+        member = verify_token(token or get_cookie_token()).member
     except ApiError:
         return False
     # Flask-SocketIO keeps one session per socket, which later event handlers read.

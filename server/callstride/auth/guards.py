@@ -3,13 +3,20 @@
 from typing import cast
 
 from apiflask import HTTPTokenAuth
+from werkzeug.datastructures import Authorization
 
+from callstride.auth.cookies import get_cookie_token
 from callstride.auth.models import AuthSession
 from callstride.auth.tokens import verify_token
 from callstride.organizations.models import Member
 
-token_auth = HTTPTokenAuth()
-token_auth.verify_token(verify_token)
+
+class BearerOrCookieAuth(HTTPTokenAuth):
+    def authenticate(self, auth: Authorization | None, _stored_password: None) -> AuthSession:
+        return verify_token(auth.token if auth and auth.token else get_cookie_token())
+
+
+token_auth = BearerOrCookieAuth()
 token_auth.get_user_roles(lambda auth_session: auth_session.member.role)
 
 

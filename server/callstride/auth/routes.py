@@ -2,9 +2,10 @@ from hashlib import sha256
 from http import HTTPStatus
 
 from apiflask import APIBlueprint
-from flask import request
+from flask import Response, request
 
 from callstride.auth.codes import issue_code
+from callstride.auth.cookies import delete_session_cookies
 from callstride.auth.guards import get_current_session, token_auth
 from callstride.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from callstride.auth.service import authenticate_member
@@ -57,7 +58,9 @@ def verify_code(body: VerifyRequest) -> VerifyResponse:
 @blueprint.post("/sign-out")
 @blueprint.auth_required(token_auth)
 @blueprint.output({}, status_code=204)
-def revoke_token() -> str:
+def revoke_token() -> Response:
     db.session.delete(get_current_session())
     db.session.commit()
-    return ""
+    response = Response(status=HTTPStatus.NO_CONTENT)
+    delete_session_cookies(response)
+    return response

@@ -12,6 +12,9 @@ Outcome = Literal[
     "connected", "no_answer", "voicemail", "busy", "wrong_number", "not_interested", "callback"
 ]
 GeocodePrecision = Literal["exact", "address", "street", "postal", "city", "not_found"]
+SEARCH_TEXT_SQL = r"""lower(regexp_replace(normalize(
+    ltrim(first_name || ' ' || last_name || ' ') || coalesce(company || ' ', '')
+    || coalesce(email, ''), NFKD), '[\u0300-\u036f]', '', 'g'))"""
 
 
 class Contact(SyncedModel):
@@ -43,6 +46,10 @@ class Contact(SyncedModel):
     last_called_at: Mapped[datetime | None]
     import_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
+    # Name, company and email without case or accents. The dashboard searches and sorts by it.
+    search_text: Mapped[str] = mapped_column(
+        sa.Text(collation="C"), sa.Computed(SEARCH_TEXT_SQL, persisted=True)
+    )
 
 
 class Assignment(Model):

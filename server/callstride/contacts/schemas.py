@@ -19,8 +19,7 @@ Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 
-class ContactFields(ApiSchema):
-    owner_id: UUID
+class ContactDetails(ApiSchema):
     first_name: ShortText
     last_name: ShortText
     phones: list[ShortText] = Field(default=[], max_length=20)
@@ -32,6 +31,10 @@ class ContactFields(ApiSchema):
     tags: list[ShortText] = Field(default=[], max_length=50)
     notes: LongText = ""
     dnc: bool = False
+
+
+class ContactFields(ContactDetails):
+    owner_id: UUID
     lat: Latitude | None = None
     lng: Longitude | None = None
     geocode_precision: GeocodePrecision | None = None

@@ -60,7 +60,9 @@ def _get_required_columns(entity: SyncedEntity) -> set[str]:
 
 @cache
 def _get_column_defaults(entity: SyncedEntity) -> RowValues:
-    defaults: RowValues = dict.fromkeys(map(str, entity.table.c.keys()))
+    defaults: RowValues = {
+        str(column.name): None for column in entity.table.c if not column.computed
+    }
     for column in entity.table.c:
         if isinstance(column.default, ScalarElementColumnDefault):
             defaults[column.name] = column.default.arg

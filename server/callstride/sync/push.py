@@ -40,7 +40,7 @@ def push_ops(member: Member, raw_ops: Sequence[object]) -> list[OpResult]:
             location = ".".join(map(ascii, first_error["loc"]))
             results[index] = _build_invalid_result(f"{location}: {first_error['type']}")
     if ops:
-        results.update(zip(ops, _commit_ops(member, list(ops.values()), now), strict=True))
+        results.update(zip(ops, _commit_ops(member, list(ops.values())), strict=True))
     return [results[index] for index in range(len(raw_ops))]
 
 
@@ -57,14 +57,20 @@ def _parse_op(raw_op: object, now: datetime) -> Op:
     )
 
 
-def _commit_ops(member: Member, ops: Sequence[Op], now: datetime) -> list[OpResult]:
+def begin_push(member: Member) -> PushContext:
+    """Take the organization's write lock on behalf of `member`."""
     sync_version = allocate_sync_version(member.org_id)
     # The role or status can change while this transaction waits for the organization's lock.
     db.session.get(Member, member.id, populate_existing=True)
     require_membership(member)
+    return PushContext(member, sync_version, get_current_time())
+
+
+def _commit_ops(member: Member, ops: Sequence[Op]) -> list[OpResult]:
+    context = begin_push(member)
     if any(op.is_delete or not op.entity.is_exempt_from_read_only for op in ops):
         require_writable(member.organization)
-    results = _apply_in_savepoint(PushContext(member, sync_version, now), ops)
+    results = apply_ops(context, ops)
     op_results = list(zip(ops, results, strict=True))
     records = _load_records(member, [op for op, result in op_results if result is not APPLIED])
     db.session.commit()
@@ -76,7 +82,7 @@ def _commit_ops(member: Member, ops: Sequence[Op], now: datetime) -> list[OpResu
     ]
 
 
-def _apply_in_savepoint(context: PushContext, ops: Sequence[Op]) -> list[OpResult]:
+def apply_ops(context: PushContext, ops: Sequence[Op]) -> list[OpResult]:
     """Apply `ops` as one batch. If PostgreSQL rejects it, bisect to isolate the invalid op."""
     try:
         with db.session.begin_nested():
@@ -88,8 +94,8 @@ def _apply_in_savepoint(context: PushContext, ops: Sequence[Op]) -> list[OpResul
             return [_build_invalid_result(f"PostgreSQL rejected the op with {error_name}")]
     middle_index = len(ops) // 2
     return [
-        *_apply_in_savepoint(context, ops[:middle_index]),
-        *_apply_in_savepoint(context, ops[middle_index:]),
+        *apply_ops(context, ops[:middle_index]),
+        *apply_ops(context, ops[middle_index:]),
     ]
 
 

@@ -1,5 +1,6 @@
 """Serializes records in PostgreSQL, which avoids constructing a Python object per column."""
 
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
@@ -16,10 +17,17 @@ TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 def build_record_json(entity: SyncedEntity) -> sa.ColumnElement[str]:
     """Build the expression for the JSON text of one row, in the shape of `record_schema`."""
     columns = [
-        _format_column(entity.table.c[name]).label(to_camel(name))
-        for name in entity.record_schema.model_fields
+        _format_column(column).label(to_camel(column.name)) for column in get_record_columns(entity)
     ]
-    record = sa.select(*columns).correlate(entity.table).subquery()
+    return build_row_json(entity.table, columns)
+
+
+def get_record_columns(entity: SyncedEntity) -> list[sa.Column[Any]]:
+    return [entity.table.c[name] for name in entity.record_schema.model_fields]
+
+
+def build_row_json(table: sa.Table, columns: Sequence[sa.Label[Any]]) -> sa.ColumnElement[str]:
+    record = sa.select(*columns).correlate(table).subquery()
     return sa.select(sa.cast(sa.func.row_to_json(record.table_valued()), sa.Text)).scalar_subquery()
 
 

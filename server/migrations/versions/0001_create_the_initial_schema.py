@@ -220,6 +220,15 @@ def upgrade() -> None:
         sa.Column("last_called_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("import_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "lower(regexp_replace(normalize(\n    ltrim(first_name || ' ' || last_name || ' ') || coalesce(company || ' ', '')\n    || coalesce(email, ''), NFKD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("sync_version", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

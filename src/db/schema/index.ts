@@ -6,7 +6,6 @@ export * from './campaigns';
 export * from './checkIns';
 export * from './contacts';
 export * from './dnc';
-export * from './imports';
 export * from './invoices';
 export * from './lists';
 export * from './media';
