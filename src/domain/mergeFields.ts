@@ -74,8 +74,8 @@ export function mergeText(text: string, values: MergeValues): string {
     .join('');
 }
 
-export function listUsedFields(text: string): MergeField[] {
-  const placeholders = text.match(PLACEHOLDER_PATTERN) ?? [];
+export function listUsedFields(message: { subject: string | null; body: string }): MergeField[] {
+  const placeholders = `${message.subject ?? ''} ${message.body}`.match(PLACEHOLDER_PATTERN) ?? [];
   return [...new Set(placeholders.flatMap((placeholder) => parsePlaceholder(placeholder) ?? []))];
 }
 

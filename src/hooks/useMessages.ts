@@ -9,7 +9,7 @@ import { type ActionHandle, useAction } from './useAction';
 import { useGateways } from './useGateways';
 import { useIsOffline } from './useSync';
 
-interface SendOptions {
+export interface SendOptions {
   /** Called once for each run, after the composer has closed or the send has failed. */
   onFinish?(result: SendResult | 'failed'): void;
 }

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Template } from '@/db/schema';
+import type { Channel } from '@/domain/messages';
 import { findTemplate, listTemplates } from '@/services/templates';
 
 import { useLocalQuery } from './useLocalQuery';
 
-export function useTemplates(): UseQueryResult<Template[]> {
-  return useLocalQuery(['templates'], listTemplates);
+export function useTemplates(channel?: Channel): UseQueryResult<Template[]> {
+  return useLocalQuery(['templates', channel], (db) => listTemplates(db, channel), { keepsPreviousData: true });
 }
 
 export function useTemplate(templateId: string | null): UseQueryResult<Template | null> {

@@ -3,16 +3,18 @@ import { eq, sql } from 'drizzle-orm';
 import type { Db } from '@/db/database';
 import { type Template, templateEntity, templates } from '@/db/schema';
 import { AppError } from '@/domain/errors';
+import type { Channel } from '@/domain/messages';
 
 import type { ServiceContext } from './context';
 import { commitAction } from './sync/action';
 
 export type TemplateFields = Pick<Template, 'name' | 'channel' | 'subject' | 'body' | 'mediaId'>;
 
-export function listTemplates(db: Db): Promise<Template[]> {
+export function listTemplates(db: Db, channel?: Channel): Promise<Template[]> {
   return db
     .select()
     .from(templates)
+    .where(channel && eq(templates.channel, channel))
     .orderBy(sql`${templates.name} COLLATE NOCASE`);
 }
 
@@ -35,7 +37,8 @@ export function createTemplate(context: ServiceContext, fields: TemplateFields):
 
 export function updateTemplate(
   context: ServiceContext,
-  { templateId, fields }: { templateId: string; fields: Partial<TemplateFields> },
+  templateId: string,
+  fields: Partial<TemplateFields>,
 ): Promise<void> {
   return commitAction(context, async (action) => {
     const template = await getTemplate(action.db, templateId);
