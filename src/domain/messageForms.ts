@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 
-import { findUnknownPlaceholder, mergeText, type MergeValues } from './mergeFields';
-import { CHANNELS } from './messages';
+import type { Attachment } from './media';
+import { findUnknownPlaceholder, type MergeValues } from './mergeFields';
+import { buildFullBody, CHANNELS, isSentAsLink, mergeMessage, type Message } from './messages';
 import { exceedsSegmentLimit } from './sms';
 import { buildTextSchema, requiredTextSchema, shortTextSchema } from './validation';
 
@@ -12,39 +13,29 @@ const messageFields = z.object({
   channel: z.enum(CHANNELS),
   subject: shortTextSchema,
   body: buildTextSchema(MAX_BODY_LENGTH).check(z.minLength(1, 'validation.required')),
-  mediaId: z.nullable(z.string()),
+  attachment: z.custom<Attachment | null>(),
 });
 
 export type MessageFormValues = z.infer<typeof messageFields>;
 export type TemplateFormValues = MessageFormValues & { name: string };
 
-function buildCheck(
+function rejectIf(
   fieldName: keyof MessageFormValues,
   error: string,
-  isValid: (values: MessageFormValues) => boolean,
+  isInvalid: (values: MessageFormValues) => unknown,
 ): z.core.$ZodCheck<MessageFormValues> {
-  return z.refine(isValid, { path: [fieldName], error });
+  return z.refine((values) => !isInvalid(values), { path: [fieldName], error });
 }
 
-const subjectCheck = buildCheck(
-  'subject',
-  'validation.required',
-  ({ channel, subject }) => channel !== 'email' || subject !== '',
-);
-
-function buildSegmentCheck(
-  getSentText: (body: string) => string,
-): z.core.$ZodCheck<MessageFormValues> {
-  return buildCheck(
-    'body',
-    'errors.text_too_long',
-    ({ channel, body }) => channel === 'email' || !exceedsSegmentLimit(getSentText(body)),
-  );
+function isTextTooLong(message: Message): boolean {
+  return message.channel !== 'email' && exceedsSegmentLimit(buildFullBody(message));
 }
+
+const subjectCheck = rejectIf('subject', 'validation.required', ({ channel, subject }) => channel === 'email' && subject === '');
 
 export const messageFormSchema = messageFields.check(
   subjectCheck,
-  buildSegmentCheck((body) => body),
+  rejectIf('body', 'errors.text_too_long', isTextTooLong),
 );
 
 /** The segment limit is checked on the body merged with `sampleValues`. */
@@ -53,17 +44,14 @@ export function buildTemplateFormSchema(
 ): z.ZodMiniType<TemplateFormValues, TemplateFormValues> {
   return z.extend(messageFields, { name: requiredTextSchema }).check(
     subjectCheck,
-    buildCheck(
-      'subject',
-      'validation.invalid',
-      ({ channel, subject }) => channel !== 'email' || !findUnknownPlaceholder(subject),
-    ),
-    buildCheck('body', 'validation.invalid', ({ body }) => !findUnknownPlaceholder(body)),
-    buildSegmentCheck((body) => mergeText(body, sampleValues)),
-    buildCheck(
-      'mediaId',
-      'validation.mmsAttachment',
-      ({ channel, mediaId }) => channel !== 'mms' || mediaId !== null,
-    ),
+    rejectIf('subject', 'validation.invalid', ({ channel, subject }) => channel === 'email' && findUnknownPlaceholder(subject)),
+    rejectIf('body', 'validation.invalid', ({ body }) => findUnknownPlaceholder(body)),
+    rejectIf('body', 'errors.text_too_long', (values) => isTextTooLong(mergeMessage(values, sampleValues))),
+    rejectIf('attachment', 'validation.mmsAttachment', ({ channel, attachment }) => channel === 'mms' && !attachment),
+    rejectIf('attachment', 'templates.mmsTooLarge', isOversizedMms),
   );
+}
+
+export function isOversizedMms(message: Message): boolean {
+  return message.channel === 'mms' && isSentAsLink(message);
 }

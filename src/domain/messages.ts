@@ -1,4 +1,5 @@
 import type { ApiRecord } from './apiTypes';
+import type { Attachment } from './media';
 import { type MergeValues, mergeText } from './mergeFields';
 
 export type Channel = ApiRecord<'template'>['channel'];
@@ -13,20 +14,12 @@ export const RECIPIENT_STATUSES = ['sent', 'handed_off', 'queued', 'failed', 'sk
 /** A larger file is sent as an expiring link. */
 export const MAX_ATTACHMENT_BYTES: Record<Channel, number> = {
   sms: 0,
-  mms: 600_000,
-  email: 10_000_000,
+  mms: 600 * 1024,
+  email: 10 * 1024 * 1024,
 };
 
 // A link is requested when a text is sent. Until then, segments are counted with this substitute.
-const LINK_SUBSTITUTE = 'x'.repeat(120);
-
-export interface Attachment {
-  id: string;
-  name: string;
-  sizeBytes: number;
-  /** Set for a web address, which has no file. */
-  url: string | null;
-}
+const LINK_SUBSTITUTE = 'x'.repeat(110);
 
 export interface Message {
   channel: Channel;

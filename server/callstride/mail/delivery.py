@@ -22,6 +22,7 @@ MAX_RETRY_DELAY = timedelta(hours=1)
 # About four days of retries. An outage of the SMTP server does not count as a deferral.
 MAX_DEFERRAL_COUNT = 100
 MIN_PERMANENT_REPLY_CODE = 500
+TOO_LARGE_REPLY_CODE = 552
 
 Delivery = tuple[DeliveryState, Mail]
 
@@ -34,7 +35,7 @@ def deliver_batch(deliveries: Sequence[Delivery]) -> bool:
     """
     lease_end = get_current_time() + LEASE_DURATION
     for state, _ in deliveries:
-        state.next_attempt_at = lease_end
+        state.postpone_delivery(None, lease_end)
     db.session.commit()
     try:
         with closing(open_smtp_host()) as host:
@@ -49,8 +50,7 @@ def deliver_batch(deliveries: Sequence[Delivery]) -> bool:
         logger.warning("SMTP server is unavailable: %s", type(error).__name__)
         for state, _ in deliveries:
             if state.status == "queued":
-                state.reason = "deferred"
-                state.next_attempt_at = get_current_time() + RETRY_DELAY
+                state.postpone_delivery("deferred", get_current_time() + RETRY_DELAY)
         db.session.commit()
         return False
     return True
@@ -72,17 +72,11 @@ def _attempt_delivery(host: smtplib.SMTP, state: DeliveryState, mail: Mail) -> N
     except smtplib.SMTPDataError as error:
         return _record_refusal(state, error.smtp_code)
     except smtplib.SMTPSenderRefused as error:
-        # Reply 552 to MAIL FROM refuses this mail's size. Any other reply applies to every mail.
-        if error.smtp_code != 552:
+        # Any other refusal of the sender applies to every mail, so it counts as an outage.
+        if error.smtp_code != TOO_LARGE_REPLY_CODE:
             raise
         return _record_failure(state, "rejected")
-    return _record_success(state)
-
-
-def _record_success(state: DeliveryState) -> None:
-    state.status = "sent"
-    state.reason = None
-    state.sent_at = get_current_time()
+    return state.finish_delivery("sent")
 
 
 def _record_refusal(state: DeliveryState, reply_code: int) -> None:
@@ -97,12 +91,10 @@ def _record_deferral(state: DeliveryState) -> None:
     if state.deferral_count > MAX_DEFERRAL_COUNT:
         _record_failure(state, "rejected")
     else:
-        state.reason = "deferred"
         delay = min(RETRY_DELAY * state.deferral_count**2, MAX_RETRY_DELAY)
-        state.next_attempt_at = get_current_time() + delay
+        state.postpone_delivery("deferred", get_current_time() + delay)
 
 
 def _record_failure(state: DeliveryState, reason: str) -> None:
     logger.warning("Delivery of mail_id=%s failed with reason=%s", state.id, reason)
-    state.status = "failed"
-    state.reason = reason
+    state.finish_delivery("failed", reason)

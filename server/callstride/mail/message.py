@@ -14,6 +14,8 @@ from callstride.core.clock import get_current_time
 from callstride.core.config import get_settings
 
 DEFAULT_SENDER_NAME = "Callstride"
+# RFC 2045 forbids base64 for these types.
+COMPOSITE_TYPES = ("message", "multipart")
 
 
 @dataclass(frozen=True)
@@ -74,6 +76,8 @@ def encode_mail(mail: Mail, mail_id: UUID) -> bytes:
         message.add_alternative(mail.html, subtype="html")
     for attachment in mail.attachments:
         maintype, _, subtype = attachment.mime_type.partition("/")
+        if maintype in COMPOSITE_TYPES:
+            maintype, subtype = "application", "octet-stream"
         message.add_attachment(
             attachment.path.read_bytes(),
             maintype=maintype,

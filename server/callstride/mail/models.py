@@ -19,8 +19,17 @@ class DeliveryState:
     # Why the mail is delayed, failed or skipped.
     reason: Mapped[str | None]
     deferral_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_current_time)
+    next_attempt_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
+
+    def finish_delivery(self, status: DeliveryStatus, reason: str | None = None) -> None:
+        self.status = status
+        self.reason = reason
+        self.sent_at = get_current_time() if status == "sent" else None
+
+    def postpone_delivery(self, reason: str | None, next_attempt_at: datetime) -> None:
+        self.reason = reason
+        self.next_attempt_at = next_attempt_at
 
 
 class OutboxEntry(DeliveryState, Model):

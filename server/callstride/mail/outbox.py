@@ -17,7 +17,8 @@ mail_adapter = TypeAdapter(Mail)
 
 def enqueue_mail(mail: Mail, *, org_id: UUID | None = None) -> None:
     """Add `mail` to the caller's transaction. Deleting the organization `org_id` discards it."""
-    db.session.add(OutboxEntry(org_id=org_id, content=mail_adapter.dump_python(mail, mode="json")))
+    content = mail_adapter.dump_python(mail, mode="json")
+    db.session.add(OutboxEntry(org_id=org_id, content=content, next_attempt_at=get_current_time()))
     enqueue_after_commit("callstride.mail.tasks.deliver_outbox")
 
 
@@ -33,5 +34,5 @@ def deliver_due_mail() -> None:
         deliveries = [(entry, mail_adapter.validate_python(entry.content)) for entry in entries]
         if not deliver_batch(deliveries):
             break
-    db.session.execute(sa.delete(OutboxEntry).where(OutboxEntry.status == "sent"))
+    db.session.execute(sa.delete(OutboxEntry).where(OutboxEntry.status != "queued"))
     db.session.commit()

@@ -3,7 +3,13 @@ from datetime import timedelta
 import sqlalchemy as sa
 
 from callstride.contacts.entities import CONTACT_REFERENCE
+from callstride.accounts.service import organization_onboarded
+from callstride.media.entities import MEDIA_REFERENCE
+from callstride.media.service import media_uploaded
 from callstride.messages import schemas
+from callstride.messages.queue import release_email_with_attachment
+from callstride.messages.rules import BulkSendRules, EmailMessageRules
+from callstride.messages.starter_templates import create_starter_templates
 from callstride.messages.models import BulkSend, EmailMessage, EmailOptOut, Template
 from callstride.sync.entity import Reference, SyncedEntity
 
@@ -15,6 +21,7 @@ TEMPLATE = SyncedEntity(
     record_schema=schemas.TemplateRecord,
     fields_schema=schemas.TemplateFields,
     author_column="created_by",
+    references={"media_id": MEDIA_REFERENCE},
     update_permission="author",
     delete_permission="author",
 )
@@ -29,6 +36,7 @@ BULK_SEND = SyncedEntity(
     update_permission="author",
     delete_permission="nobody",
     immutable_columns=("channel", "created_at"),
+    rules=BulkSendRules,
 )
 
 EMAIL_MESSAGE = SyncedEntity(
@@ -45,9 +53,11 @@ EMAIL_MESSAGE = SyncedEntity(
         "contact_id": CONTACT_REFERENCE,
         "bulk_send_id": Reference("bulkSend"),
         "activity_id": Reference("activity"),
+        "media_id": MEDIA_REFERENCE,
     },
     update_permission="nobody",
     delete_permission="nobody",
+    rules=EmailMessageRules,
 )
 
 EMAIL_OPT_OUT = SyncedEntity(
@@ -61,3 +71,6 @@ EMAIL_OPT_OUT = SyncedEntity(
 )
 
 ENTITIES = [TEMPLATE, BULK_SEND, EMAIL_MESSAGE, EMAIL_OPT_OUT]
+
+organization_onboarded.connect(create_starter_templates)
+media_uploaded.connect(release_email_with_attachment)

@@ -19,10 +19,11 @@ def get_day_start(organization: Organization, day_offset: int = 0) -> datetime:
 
 def get_email_quota(organization: Organization) -> EmailQuota:
     daily_limit = get_settings().daily_email_limit
-    sent_count = db.session.execute(
+    is_leased = (EmailMessage.next_attempt_at > get_current_time()) & EmailMessage.reason.is_(None)
+    used_count = db.session.execute(
         sa.select(sa.func.count()).where(
             EmailMessage.org_id == organization.id,
-            EmailMessage.sent_at >= get_day_start(organization),
+            (EmailMessage.sent_at >= get_day_start(organization)) | is_leased,
         )
     ).scalar_one()
-    return EmailQuota(daily_limit=daily_limit, remaining_count=max(daily_limit - sent_count, 0))
+    return EmailQuota(daily_limit=daily_limit, remaining_count=max(daily_limit - used_count, 0))

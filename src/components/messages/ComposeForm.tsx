@@ -4,20 +4,22 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Contact, Template } from '@/db/schema';
-import { buildMergeValues, mergeText } from '@/domain/mergeFields';
+import type { Contact } from '@/db/schema';
+import { buildMergeValues } from '@/domain/mergeFields';
 import { messageFormSchema, type MessageFormValues } from '@/domain/messageForms';
-import { isSentAsLink } from '@/domain/messages';
+import { isSentAsLink, mergeMessage, type Message } from '@/domain/messages';
 import { isCallable } from '@/domain/phoneNumbers';
+import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
-import { useAttachment, useSendAction } from '@/hooks/useMessages';
+import { useSendAction } from '@/hooks/useMessages';
 import { useAccount } from '@/hooks/useSession';
 import { sendMessage } from '@/services/messages';
+import { getTemplateMessage } from '@/services/messages/content';
 
 import { Avatar, Card, ListRow, Notice, RowGroup, Section, Sheet } from '../common';
 import { ChipsInput, FormScreen, TextField } from '../form';
-import { MediaField } from '../media/MediaField';
+import { AttachmentField } from '../media/AttachmentField';
 import { SegmentCount } from './SegmentCount';
 import { TemplateChoices } from './TemplateChoices';
 import { UnsubscribedNotice } from './UnsubscribedNotice';
@@ -37,26 +39,27 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
   const [phone, setPhone] = useState(phones[0] ?? '');
   const { control, formState, handleSubmit, setValue } = useForm<MessageFormValues>({
     resolver: zodResolver(messageFormSchema),
-    defaultValues: { channel: isEmail ? 'email' : 'mms', subject: '', body: '', mediaId: null },
+    defaultValues: { channel: isEmail ? 'email' : 'mms', subject: '', body: '', attachment: null },
   });
-  const [channel, subject, body, mediaId] = useWatch({
-    control,
-    name: ['channel', 'subject', 'body', 'mediaId'],
-  });
-  const message = { channel, subject: isEmail ? subject : null, body, attachment: useAttachment(mediaId) };
+  const message = useWatch({ control, compute: (values) => values });
   const send = useSendAction(sendMessage, {
     onFinish(result) {
       if (result !== 'canceled' && result !== 'failed') router.back();
     },
   });
+  const loadTemplate = useAction(
+    ({ database }, templateId: string) => getTemplateMessage(database.db, templateId),
+    { onSuccess: insertTemplate },
+  );
 
   /** Keeps what the user has already typed. */
-  function insertTemplate(template: Template): void {
+  function insertTemplate(template: Message): void {
+    const { subject, body, attachment } = mergeMessage(template, mergeValues);
     const options = { shouldDirty: true, shouldValidate: formState.isSubmitted };
     templateSheet.close();
-    setValue('subject', subject || mergeText(template.subject ?? '', mergeValues), options);
-    setValue('body', `${body}\n${mergeText(template.body, mergeValues)}`.trim(), options);
-    setValue('mediaId', mediaId ?? template.mediaId, options);
+    setValue('subject', message.subject || (subject ?? ''), options);
+    setValue('body', `${message.body}\n${body}`.trim(), options);
+    setValue('attachment', message.attachment ?? attachment, options);
   }
 
   const name = formatContactName(contact);
@@ -98,7 +101,7 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
             multiline
           />
           {!isEmail && <SegmentCount message={message} />}
-          <MediaField control={control} name="mediaId" label={t('messages.attachment')} contactId={contact.id} />
+          <AttachmentField control={control} name="attachment" label={t('messages.attachment')} />
           {isSentAsLink(message) && <Notice tone="info" message={t('messages.sentAsLink')} />}
         </Card>
       </Section>
@@ -112,7 +115,7 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
         <TemplateChoices
           channels={isEmail ? ['email'] : ['sms', 'mms']}
           values={mergeValues}
-          onSelect={insertTemplate}
+          onSelect={(template) => loadTemplate.run(template.id)}
           onLeave={templateSheet.close}
         />
       </Sheet>

@@ -6,7 +6,8 @@ import { buildMergeValues, listUsedFields } from '@/domain/mergeFields';
 import { CHANNELS } from '@/domain/messages';
 import { useContact } from '@/hooks/useContacts';
 import { useFormat } from '@/hooks/useFormat';
-import { type SendOptions, useAttachment, useSendTemplate } from '@/hooks/useMessages';
+import { useMediaAsset } from '@/hooks/useMedia';
+import { type SendOptions, useSendTemplate } from '@/hooks/useMessages';
 import { useAccount } from '@/hooks/useSession';
 import type { ContactWithStatus } from '@/services/contactQueries';
 
@@ -64,7 +65,7 @@ function TemplateSender({ contact, onSend, onClose }: TemplateSenderProps): Reac
   const [template, setTemplate] = useState<Template | null>(null);
   // An email is queued before the sheet has closed, so a second tap would repeat it.
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const attachment = useAttachment(template?.mediaId ?? null);
+  const attachment = useMediaAsset(template?.mediaId ?? null).data ?? null;
   const values = buildMergeValues(contact, account);
   if (!template) {
     return <TemplateChoices channels={CHANNELS} values={values} onSelect={setTemplate} onLeave={onClose} />;

@@ -3,46 +3,40 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildTemplateFormSchema, type TemplateFormValues } from '@/domain/messageForms';
-import { CHANNELS, isSentAsLink } from '@/domain/messages';
-import { showToast } from '@/hooks/toast';
-import { useAttachment } from '@/hooks/useMessages';
-import type { TemplateFields } from '@/services/templates';
+import { buildTemplateFormSchema, isOversizedMms, type TemplateFormValues } from '@/domain/messageForms';
+import { type Channel, CHANNELS } from '@/domain/messages';
 
 import { Button, Card, Notice, Section } from '../common';
-import { ChipsField, FormScreen, TextField } from '../form';
-import { MediaField } from '../media/MediaField';
+import { ChipsInput, FormScreen, TextField } from '../form';
+import { AttachmentField } from '../media/AttachmentField';
 import { MergeTextField } from './MergeTextField';
 import { MessagePreview } from './MessagePreview';
 import { useSampleValues } from './useSampleValues';
 
 interface TemplateFormProps {
   title: string;
-  initialFields: TemplateFields;
+  defaultValues: TemplateFormValues;
   isSaving: boolean;
   /** The template is another member's, so saving creates a new one. */
   savesCopy?: boolean;
   headerActions?: ReactNode;
-  onSave(fields: TemplateFields): void;
+  onSave(values: TemplateFormValues): void;
 }
 
-export function TemplateForm({ initialFields, savesCopy, onSave, ...screenProps }: TemplateFormProps): ReactNode {
+export function TemplateForm({ defaultValues, savesCopy, onSave, ...screenProps }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const sampleValues = useSampleValues();
-  const { control, formState, handleSubmit, setValue } = useForm<TemplateFormValues>({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm<TemplateFormValues>({
     resolver: zodResolver(buildTemplateFormSchema(sampleValues)),
-    defaultValues: { ...initialFields, subject: initialFields.subject ?? '' },
+    defaultValues,
+    mode: 'onChange',
   });
-  const [channel, subject, body, mediaId] = useWatch({
-    control,
-    name: ['channel', 'subject', 'body', 'mediaId'],
-  });
-  const message = { channel, subject, body, attachment: useAttachment(mediaId) };
-  const isOversizedMms = channel === 'mms' && isSentAsLink(message);
+  const message = useWatch({ control, compute: (values) => values });
 
-  function saveValues(values: TemplateFormValues): void {
-    if (isOversizedMms) showToast('error', t('templates.mmsTooLarge'));
-    else onSave({ ...values, subject: channel === 'email' ? values.subject : null });
+  function selectChannel(channel: Channel): void {
+    setValue('channel', channel, { shouldDirty: true });
+    if (formState.isSubmitted) void trigger();
+    else if (message.attachment) void trigger('attachment');
   }
 
   return (
@@ -50,36 +44,35 @@ export function TemplateForm({ initialFields, savesCopy, onSave, ...screenProps 
       {...screenProps}
       saveLabel={t(savesCopy ? 'templates.saveCopy' : 'templates.save')}
       isDirty={formState.isDirty}
-      onSave={handleSubmit(saveValues)}
+      onSave={handleSubmit(onSave)}
     >
       {savesCopy && <Notice tone="info" message={t('templates.copyNotice')} />}
       <Card gap={16}>
         <TextField control={control} name="name" label={t('templates.name')} />
-        <ChipsField
-          control={control}
-          name="channel"
+        <ChipsInput
+          value={message.channel}
+          onChange={selectChannel}
           label={t('messages.channel')}
           options={CHANNELS.map((value) => ({ value, label: t(`channels.${value}`) }))}
         />
-        {channel === 'email' && (
+        {message.channel === 'email' && (
           <MergeTextField control={control} name="subject" label={t('messages.subject')} multiline={false} />
         )}
         <MergeTextField control={control} name="body" label={t('messages.body')} />
-        <MediaField
+        <AttachmentField
           control={control}
-          name="mediaId"
+          name="attachment"
           label={t('messages.attachment')}
-          hint={t(`attachmentHints.${channel}`)}
+          hint={t(`attachmentHints.${message.channel}`)}
         />
-        {isOversizedMms && (
-          <Notice tone="error" message={t('templates.mmsTooLarge')}>
+        {isOversizedMms(message) && (
             <Button
               variant="outline"
               icon="link"
               label={t('templates.sendAsLink')}
-              onPress={() => setValue('channel', 'sms', { shouldDirty: true })}
+              onPress={() => selectChannel('sms')}
             />
-          </Notice>
+          
         )}
       </Card>
       {body.trim() !== '' && (

@@ -5,33 +5,34 @@ import { getErrorCode } from '@/domain/errors';
 import type { RecipientStatus } from '@/domain/messages';
 
 import { type ContactWithStatus, findContact } from '../contactQueries';
+import type { Session } from '../session';
 import { requireCompleteDncList } from '../dnc';
 import { type Action, commitAction } from '../sync/action';
 import { matchTexts } from './bulkSends';
-import { getAttachment, type MessageContext } from './content';
+import { getAttachment } from './content';
 import { buildTextDraft, composeText } from './texts';
 
 /** Opens the composer for the next recipient, and resolves when it closes. */
-export async function sendNextText(context: MessageContext, bulkSend: BulkSend): Promise<void> {
-  const text = await commitAction(context, (action) => findNextText(action, bulkSend.id));
+export async function sendNextText(session: Session, bulkSend: BulkSend): Promise<void> {
+  const text = await commitAction(session, (action) => findNextText(action, bulkSend.id));
   if (!text) return;
   const { channel, templateName } = bulkSend;
-  const attachment = await getAttachment(context.database.db, text.mediaId);
+  const attachment = await getAttachment(session.database.db, text.mediaId);
   const message = { channel, templateName, subject: null, body: text.body, attachment };
-  const draft = await buildTextDraft(context, text.recipient, message);
+  const draft = await buildTextDraft(session, text.recipient, message);
 
   // Committed before the composer opens, so a restart never texts this recipient again.
-  if (!(await changeStatus(context, text, 'handed_off', 'interrupted'))) return;
+  if (!(await changeStatus(session, text, 'handed_off', 'interrupted'))) return;
   const claimedText = { ...text, status: 'handed_off' } as const;
   try {
-    const result = await composeText(context, draft, message, { contactId: text.contactId });
-    if (result === 'canceled') await changeStatus(context, claimedText, 'failed', 'discarded');
-    else await changeStatus(context, claimedText, result, null);
+    const result = await composeText(session, draft, message, { contactId: text.contactId });
+    if (result === 'canceled') await changeStatus(session, claimedText, 'failed', 'discarded');
+    else await changeStatus(session, claimedText, result, null);
   } catch (error) {
     const code = getErrorCode(error);
     // After any other error the text may have been sent, so it must not become retryable.
     if (code === 'text_not_sent' || code === 'text_too_long') {
-      await changeStatus(context, claimedText, 'failed', code);
+      await changeStatus(session, claimedText, 'failed', code);
     }
     throw error;
   }
@@ -62,7 +63,7 @@ function findSkipReason(text: QueuedText, contact: ContactWithStatus | null): st
 
 /** Returns false, without a change, if the stored status no longer equals `text.status`. */
 async function changeStatus(
-  { database }: MessageContext,
+  { database }: Session,
   text: QueuedText,
   status: RecipientStatus,
   reason: string | null,

@@ -1,13 +1,12 @@
 import type { Db } from '@/db/database';
 import { AppError } from '@/domain/errors';
-import type { Attachment, Message } from '@/domain/messages';
-import type { Gateways } from '@/gateways';
+import type { Attachment } from '@/domain/media';
+import type { Message } from '@/domain/messages';
 
-import type { ServiceContext } from '../context';
+import { findMediaAsset } from '../mediaQueries';
 import type { Action } from '../sync/action';
 import { getTemplate } from '../templates';
 
-export type MessageContext = ServiceContext & { gateways: Gateways };
 export type NamedMessage = Message & { templateName?: string };
 
 export interface MessageTarget {
@@ -38,6 +37,6 @@ export function logMessage(
     type: attachment ? 'media_sent' : channelType,
     contactId,
     campaignId,
-    meta: { event, label: subject ?? templateName ?? attachment?.name ?? null, note: body },
+    meta: { event, label: subject || templateName || attachment?.name || null, note: body },
   });
 }

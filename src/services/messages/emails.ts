@@ -8,6 +8,7 @@ import type { Message } from '@/domain/messages';
 
 import { getContact } from '../contactQueries';
 import type { ServiceContext } from '../context';
+import { addMediaAsset } from '../media';
 import { type Action, commitAction } from '../sync/action';
 import { logMessage, type MessageTarget, type NamedMessage } from './content';
 
@@ -36,6 +37,7 @@ export function sendEmail(
   return commitAction(context, async (action) => {
     const { id: contactId, email } = await getContact(action.db, target.contactId);
     if (!email) throw new AppError('no_email', `contactId=${contactId} has no email`);
+    if (message.attachment) await addMediaAsset(action, message.attachment, contactId);
     const activityId = logMessage(action, message, target, 'emailQueued');
     addEmail(action, message, { contactId, recipient: email, activityId });
   });

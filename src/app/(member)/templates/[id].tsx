@@ -4,35 +4,35 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, HeaderButton, RecordLoader } from '@/components/common';
 import { TemplateForm } from '@/components/messages/TemplateForm';
-import type { Template } from '@/db/schema';
-import { pickChangedFields } from '@/domain/collections';
+import type { TemplateFormValues } from '@/domain/messageForms';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAccount } from '@/hooks/useSession';
-import { useTemplate } from '@/hooks/useTemplates';
-import { createTemplate, deleteTemplate, type TemplateFields, updateTemplate } from '@/services/templates';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { createTemplate, deleteTemplate, findTemplateWithAttachment, type TemplateWithAttachment, updateTemplate } from '@/services/templates';
 
 export default function EditTemplateScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLocalQuery(['templateWithAttachment', id], (db) => findTemplateWithAttachment(db, id));
   return (
-    <RecordLoader title={t('templates.edit')} query={useTemplate(id)}>
+    <RecordLoader title={t('templates.edit')} query={query}>
       {(template) => <TemplateEditor template={template} />}
     </RecordLoader>
   );
 }
 
-function TemplateEditor({ template }: { template: Template }): ReactNode {
+function TemplateEditor({ template }: { template: TemplateWithAttachment }): ReactNode {
   const { t } = useTranslation();
   const { member, isManager, isReadOnly } = useAccount();
   const canEdit = isManager || template.createdBy === member.id;
   const [openedTemplate] = useState(template);
   const deleteDialog = useDisclosure();
-  const saveTemplate = useAction<TemplateFields>(
-    (session, fields) =>
+  const saveTemplate = useAction<TemplateFormValues>(
+    (session, values) =>
       canEdit
-        ? updateTemplate(session, template.id, pickChangedFields(openedTemplate, fields))
-        : createTemplate(session, fields),
+        ? updateTemplate(session, openedTemplate, values)
+        : createTemplate(session, values),
     { successMessage: t('templates.saved'), onSuccess: router.back },
   );
   const removeTemplate = useAction(deleteTemplate, {
@@ -46,7 +46,7 @@ function TemplateEditor({ template }: { template: Template }): ReactNode {
     <>
       <TemplateForm
         title={t('templates.edit')}
-        initialFields={openedTemplate}
+        defaultValues={{ ...openedTemplate, subject: openedTemplate.subject ?? '' }}
         isSaving={saveTemplate.isPending || removeTemplate.isPending}
         savesCopy={!canEdit}
         headerActions={canEdit && deleteButton}

@@ -18,7 +18,7 @@ export default function NewTemplateScreen(): ReactNode {
   return (
     <TemplateForm
       title={t('templates.new')}
-      initialFields={{ name: '', channel, subject: null, body: '', mediaId: null }}
+      defaultValues={{ name: '', channel, subject: '', body: '', attachment: null }}
       isSaving={saveTemplate.isPending}
       onSave={saveTemplate.run}
     />
