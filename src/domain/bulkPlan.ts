@@ -1,5 +1,10 @@
 import type { ContactIdentity } from './contacts';
-import { buildMergeValues, listUsedFields, type MergeContact, type MergeSender } from './mergeFields';
+import {
+  buildMergeValues,
+  listUsedFields,
+  type MergeContact,
+  type MergeSender,
+} from './mergeFields';
 import { buildFullBody, mergeMessage, type Message } from './messages';
 import { isCallable } from './phoneNumbers';
 import { createSegmentCounter, MAX_SMS_SEGMENT_COUNT } from './sms';
@@ -8,12 +13,7 @@ import { isEmailAddress } from './validation';
 export const MAX_BULK_CONTACT_COUNT = 10_000;
 
 export type ExclusionReason =
-  | 'do_not_call'
-  | 'no_number'
-  | 'no_email'
-  | 'unsubscribed'
-  | 'duplicate'
-  | 'text_too_long';
+  'do_not_call' | 'no_number' | 'no_email' | 'unsubscribed' | 'duplicate' | 'text_too_long';
 
 export type Candidate = ContactIdentity & MergeContact & { id: string; isBlocked: boolean };
 
@@ -45,8 +45,18 @@ function findAddress({ email, phones }: Candidate, isEmail: boolean): string | u
   return email && isEmailAddress(email) ? email.toLowerCase() : undefined;
 }
 
-export function planBulkSend({ candidates, template, sender, unsubscribedEmails }: PlanInput): BulkPlan {
-  const plan: BulkPlan = { recipients: [], exclusionCounts: {}, incompleteCount: 0, maxSegmentCount: 0 };
+export function planBulkSend({
+  candidates,
+  template,
+  sender,
+  unsubscribedEmails,
+}: PlanInput): BulkPlan {
+  const plan: BulkPlan = {
+    recipients: [],
+    exclusionCounts: {},
+    incompleteCount: 0,
+    maxSegmentCount: 0,
+  };
   const isEmail = template.channel === 'email';
   const usedFields = listUsedFields(template);
   const usedAddresses = new Set<string>();

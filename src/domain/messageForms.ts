@@ -31,7 +31,11 @@ function isTextTooLong(message: Message): boolean {
   return message.channel !== 'email' && exceedsSegmentLimit(buildFullBody(message));
 }
 
-const subjectCheck = rejectIf('subject', 'validation.required', ({ channel, subject }) => channel === 'email' && subject === '');
+const subjectCheck = rejectIf(
+  'subject',
+  'validation.required',
+  ({ channel, subject }) => channel === 'email' && subject === '',
+);
 
 export const messageFormSchema = messageFields.check(
   subjectCheck,
@@ -44,10 +48,20 @@ export function buildTemplateFormSchema(
 ): z.ZodMiniType<TemplateFormValues, TemplateFormValues> {
   return z.extend(messageFields, { name: requiredTextSchema }).check(
     subjectCheck,
-    rejectIf('subject', 'validation.invalid', ({ channel, subject }) => channel === 'email' && findUnknownPlaceholder(subject)),
+    rejectIf(
+      'subject',
+      'validation.invalid',
+      ({ channel, subject }) => channel === 'email' && findUnknownPlaceholder(subject),
+    ),
     rejectIf('body', 'validation.invalid', ({ body }) => findUnknownPlaceholder(body)),
-    rejectIf('body', 'errors.text_too_long', (values) => isTextTooLong(mergeMessage(values, sampleValues))),
-    rejectIf('attachment', 'validation.mmsAttachment', ({ channel, attachment }) => channel === 'mms' && !attachment),
+    rejectIf('body', 'errors.text_too_long', (values) =>
+      isTextTooLong(mergeMessage(values, sampleValues)),
+    ),
+    rejectIf(
+      'attachment',
+      'validation.mmsAttachment',
+      ({ channel, attachment }) => channel === 'mms' && !attachment,
+    ),
     rejectIf('attachment', 'templates.mmsTooLarge', isOversizedMms),
   );
 }

@@ -9,7 +9,13 @@ export type DeliveryStatus = ApiRecord<'emailMessage'>['status'];
 export type RecipientStatus = DeliveryStatus | 'handed_off';
 
 export const CHANNELS = ['sms', 'mms', 'email'] as const satisfies Channel[];
-export const RECIPIENT_STATUSES = ['sent', 'handed_off', 'queued', 'failed', 'skipped'] as const satisfies RecipientStatus[];
+export const RECIPIENT_STATUSES = [
+  'sent',
+  'handed_off',
+  'queued',
+  'failed',
+  'skipped',
+] as const satisfies RecipientStatus[];
 
 /** A larger file is sent as an expiring link. */
 export const MAX_ATTACHMENT_BYTES: Record<Channel, number> = {

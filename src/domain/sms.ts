@@ -5,7 +5,8 @@ export const MAX_SMS_SEGMENT_COUNT = 10;
 // ASCII characters that occupy one GSM-7 septet.
 const SINGLE_SEPTET_PATTERN = /[\n -Z_a-z]+/g;
 // Cyrillic, Arabic, kana and Han letters, which each occupy one UCS-2 code unit.
-const SINGLE_CODE_UNIT_PATTERN = /[\u0410-\u044f\u0621-\u064a\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff]+/g;
+const SINGLE_CODE_UNIT_PATTERN =
+  /[\u0410-\u044f\u0621-\u064a\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff]+/g;
 
 export interface SmsAnalysis {
   characterCount: number;

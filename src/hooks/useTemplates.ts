@@ -7,7 +7,9 @@ import { findTemplate, listTemplates } from '@/services/templates';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useTemplates(channel?: Channel): UseQueryResult<Template[]> {
-  return useLocalQuery(['templates', channel], (db) => listTemplates(db, channel), { keepsPreviousData: true });
+  return useLocalQuery(['templates', channel], (db) => listTemplates(db, channel), {
+    keepsPreviousData: true,
+  });
 }
 
 export function useTemplate(templateId: string | null): UseQueryResult<Template | null> {

@@ -9,7 +9,11 @@ export function updateOrganization(
   fields: OpPayload<'organization'>,
 ): Promise<void> {
   return commitAction(context, (action) => {
-    const changedFields = action.updateRecord(organizationEntity, action.account.organization, fields);
+    const changedFields = action.updateRecord(
+      organizationEntity,
+      action.account.organization,
+      fields,
+    );
     if (changedFields.length > 0) {
       action.logActivity({ type: 'edit', meta: { event: 'organizationEdited' } });
     }

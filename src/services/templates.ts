@@ -3,9 +3,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Db } from '@/db/database';
 import { type Template, templateEntity, templates } from '@/db/schema';
 import { pickChangedFields } from '@/domain/collections';
-import type { TemplateFormValues } from '@/domain/messageForms';
 import { AppError } from '@/domain/errors';
 import type { Attachment } from '@/domain/media';
+import type { TemplateFormValues } from '@/domain/messageForms';
 import type { Channel } from '@/domain/messages';
 
 import type { ServiceContext } from './context';
@@ -27,7 +27,10 @@ export async function findTemplate(db: Db, templateId: string): Promise<Template
 
 export type TemplateWithAttachment = Template & { attachment: Attachment | null };
 
-export async function findTemplateWithAttachment(db: Db, templateId: string): Promise<TemplateWithAttachment | null> {
+export async function findTemplateWithAttachment(
+  db: Db,
+  templateId: string,
+): Promise<TemplateWithAttachment | null> {
   const template = await findTemplate(db, templateId);
   const attachment = template?.mediaId ? await findMediaAsset(db, template.mediaId) : null;
   return template && { ...template, attachment };
@@ -39,7 +42,10 @@ export async function getTemplate(db: Db, templateId: string): Promise<Template>
   return template;
 }
 
-export function createTemplate(context: ServiceContext, values: TemplateFormValues): Promise<string> {
+export function createTemplate(
+  context: ServiceContext,
+  values: TemplateFormValues,
+): Promise<string> {
   return commitAction(context, async (action) => {
     if (values.attachment) await addMediaAsset(action, values.attachment, null);
     const templateId = action.createRecord(templateEntity, buildFields(values));
@@ -67,11 +73,20 @@ export function deleteTemplate(context: ServiceContext, templateId: string): Pro
   return commitAction(context, async (action) => {
     const template = await getTemplate(action.db, templateId);
     action.deleteRecord(templateEntity, template);
-    action.logActivity({ type: 'delete', meta: { event: 'templateDeleted', label: template.name } });
+    action.logActivity({
+      type: 'delete',
+      meta: { event: 'templateDeleted', label: template.name },
+    });
   });
 }
 
-function buildFields({ name, channel, subject, body, attachment }: TemplateFormValues): Omit<Template, 'id' | 'updatedAt' | 'createdBy'> {
+function buildFields({
+  name,
+  channel,
+  subject,
+  body,
+  attachment,
+}: TemplateFormValues): Omit<Template, 'id' | 'updatedAt' | 'createdBy'> {
   const mediaId = attachment?.id ?? null;
   return { name, channel, body, mediaId, subject: channel === 'email' ? subject : null };
 }

@@ -2,15 +2,15 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from callstride.contacts.entities import CONTACT_REFERENCE
 from callstride.accounts.service import organization_onboarded
+from callstride.contacts.entities import CONTACT_REFERENCE
 from callstride.media.entities import MEDIA_REFERENCE
 from callstride.media.service import media_uploaded
 from callstride.messages import schemas
+from callstride.messages.models import BulkSend, EmailMessage, EmailOptOut, Template
 from callstride.messages.queue import release_email_with_attachment
 from callstride.messages.rules import BulkSendRules, EmailMessageRules
 from callstride.messages.starter_templates import create_starter_templates
-from callstride.messages.models import BulkSend, EmailMessage, EmailOptOut, Template
 from callstride.sync.entity import Reference, SyncedEntity
 
 SYNC_WINDOW = timedelta(days=30)

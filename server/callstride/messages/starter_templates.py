@@ -12,7 +12,9 @@ def create_starter_templates(manager: Member, sync_version: int) -> None:
         subject = translations.get(f"{key}_subject")
         body = translations[f"{key}_body"]
         if subject:
-            body = f"{translations['email_greeting']}\n\n{body}\n\n{translations['email_signature']}"
+            body = (
+                f"{translations['email_greeting']}\n\n{body}\n\n{translations['email_signature']}"
+            )
         db.session.add(
             Template(
                 org_id=manager.org_id,

@@ -35,7 +35,11 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
   return (
     <FormSection title={t('bulkSend.choicesSection')}>
       {lists?.length === 0 ? (
-        <SetupNotice message={t('bulkSend.noLists')} label={t('bulkSend.createList')} href="/lists/new" />
+        <SetupNotice
+          message={t('bulkSend.noLists')}
+          label={t('bulkSend.createList')}
+          href="/lists/new"
+        />
       ) : (
         <SelectInput
           label={t('entities.contactList')}
@@ -73,12 +77,22 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
           href="/settings/organization"
         />
       )}
-      {needsPostalAddress && !isManager && <Notice tone="warning" message={t('bulkSend.askForPostalAddress')} />}
+      {needsPostalAddress && !isManager && (
+        <Notice tone="warning" message={t('bulkSend.askForPostalAddress')} />
+      )}
     </FormSection>
   );
 }
 
-function SetupNotice({ message, label, href }: { message: string; label: string; href: Href }): ReactNode {
+function SetupNotice({
+  message,
+  label,
+  href,
+}: {
+  message: string;
+  label: string;
+  href: Href;
+}): ReactNode {
   return (
     <Notice tone="info" message={message}>
       <Button variant="outline" icon="add" label={label} onPress={() => router.push(href)} />

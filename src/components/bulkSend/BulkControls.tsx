@@ -10,7 +10,13 @@ import { setBulkSendStatus } from '@/services/messages/bulkSends';
 
 import { Button, ConfirmDialog, Row } from '../common';
 
-export function BulkControls({ bulkSend, runner }: { bulkSend: BulkProgress; runner: BulkTextRunner }): ReactNode {
+export function BulkControls({
+  bulkSend,
+  runner,
+}: {
+  bulkSend: BulkProgress;
+  runner: BulkTextRunner;
+}): ReactNode {
   const { t } = useTranslation();
   const cancelDialog = useDisclosure();
   const setStatus = useAction(setBulkSendStatus);
@@ -23,7 +29,11 @@ export function BulkControls({ bulkSend, runner }: { bulkSend: BulkProgress; run
     return (
       <Row gap={8}>
         <Button variant="outline" icon="pause" label={t('bulkSend.pause')} onPress={runner.pause} />
-        <Button fill label={t('bulkSend.countdown', { seconds: runner.remainingSeconds })} onPress={runner.sendNow} />
+        <Button
+          fill
+          label={t('bulkSend.countdown', { seconds: runner.remainingSeconds })}
+          onPress={runner.sendNow}
+        />
       </Row>
     );
   }
@@ -31,7 +41,12 @@ export function BulkControls({ bulkSend, runner }: { bulkSend: BulkProgress; run
     <Row gap={8}>
       <Button variant="outline" label={t('common.cancel')} onPress={cancelDialog.open} />
       {isEmail && bulkSend.status === 'active' ? (
-        <Button fill icon="pause" label={t('bulkSend.pause')} onPress={() => setStatus.run({ bulkSend, status: 'paused' })} />
+        <Button
+          fill
+          icon="pause"
+          label={t('bulkSend.pause')}
+          onPress={() => setStatus.run({ bulkSend, status: 'paused' })}
+        />
       ) : (
         <Button
           fill

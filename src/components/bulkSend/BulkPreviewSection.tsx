@@ -7,8 +7,8 @@ import { useAccount } from '@/hooks/useSession';
 import type { BulkPreview } from '@/services/messages/bulkPreview';
 
 import { Card, Notice, Row, Section, StatTile, Text } from '../common';
-import { MessagePreview } from '../messages/MessagePreview';
 import { translateReason } from './statusText';
+import { MessagePreview } from '../messages/MessagePreview';
 
 export function BulkPreviewSection({ preview }: { preview: BulkPreview }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,9 @@ export function BulkPreviewSection({ preview }: { preview: BulkPreview }): React
       <Row gap={8} wrap align="stretch">
         <StatTile label={t('bulkSend.recipients')} value={formatNumber(recipientCount)} />
         <StatTile label={t('bulkSend.excluded')} value={formatNumber(excludedCount)} />
-        {maxSegmentCount > 0 && <StatTile label={t('bulkSend.maxSegments')} value={formatNumber(maxSegmentCount)} />}
+        {maxSegmentCount > 0 && (
+          <StatTile label={t('bulkSend.maxSegments')} value={formatNumber(maxSegmentCount)} />
+        )}
       </Row>
       {firstRecipient ? (
         <MessagePreview
@@ -33,7 +35,9 @@ export function BulkPreviewSection({ preview }: { preview: BulkPreview }): React
       ) : (
         <Notice tone="warning" message={t('errors.no_recipients')} />
       )}
-      {incompleteCount > 0 && <Notice tone="warning" message={t('bulkSend.incomplete', { count: incompleteCount })} />}
+      {incompleteCount > 0 && (
+        <Notice tone="warning" message={t('bulkSend.incomplete', { count: incompleteCount })} />
+      )}
       {excludedCount > 0 && (
         <Card gap={8}>
           <Text weight="semibold">{t('bulkSend.exclusionsTitle')}</Text>

@@ -6,8 +6,8 @@ import { useFormat } from '@/hooks/useFormat';
 import type { BulkProgress } from '@/services/messages/bulkQueries';
 
 import { Card, Column, Icon, Pill, ProgressBar, Row, Text } from '../common';
-import { ChannelIcon } from '../messages/ChannelIcon';
 import { getProgress, getStatusPill } from './statusText';
+import { ChannelIcon } from '../messages/ChannelIcon';
 
 export function BulkSendCard({ bulkSend }: { bulkSend: BulkProgress }): ReactNode {
   const { t } = useTranslation();

@@ -53,7 +53,9 @@ export function ConfirmSendButton({ selection, preview }: ConfirmSendButtonProps
         isOpen={sheet.isOpen}
         onClose={sheet.close}
       >
-        <Text color="textSecondary">{t(isEmail ? 'bulkSend.confirmEmails' : 'bulkSend.confirmTexts')}</Text>
+        <Text color="textSecondary">
+          {t(isEmail ? 'bulkSend.confirmEmails' : 'bulkSend.confirmTexts')}
+        </Text>
         {isEmail && <QuotaNotice recipientCount={count} />}
         <Button
           label={t('bulkSend.confirm')}

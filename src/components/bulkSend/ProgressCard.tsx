@@ -10,7 +10,13 @@ import { retryFailedRecipients } from '@/services/messages/bulkSends';
 import { Button, Card, Column, Dot, Pill, ProgressBar, Row, Text } from '../common';
 import { getProgress, getStatusPill, RECIPIENT_HUES } from './statusText';
 
-export function ProgressCard({ bulkSend, isTexting }: { bulkSend: BulkProgress; isTexting: boolean }): ReactNode {
+export function ProgressCard({
+  bulkSend,
+  isTexting,
+}: {
+  bulkSend: BulkProgress;
+  isTexting: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const retryFailed = useAction(retryFailedRecipients);

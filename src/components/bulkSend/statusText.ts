@@ -39,5 +39,9 @@ export function getProgress(
   { counts, totalCount }: BulkProgress,
 ): { label: string; value: number; total: number } {
   const sentCount = counts.sent + counts.handed_off;
-  return { label: t('bulkSend.progress', { sentCount, totalCount }), value: sentCount, total: totalCount };
+  return {
+    label: t('bulkSend.progress', { sentCount, totalCount }),
+    value: sentCount,
+    total: totalCount,
+  };
 }

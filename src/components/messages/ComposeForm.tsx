@@ -19,10 +19,10 @@ import { getTemplateMessage } from '@/services/messages/content';
 
 import { Avatar, Card, ListRow, Notice, RowGroup, Section, Sheet } from '../common';
 import { ChipsInput, FormScreen, TextField } from '../form';
-import { AttachmentField } from '../media/AttachmentField';
 import { SegmentCount } from './SegmentCount';
 import { TemplateChoices } from './TemplateChoices';
 import { UnsubscribedNotice } from './UnsubscribedNotice';
+import { AttachmentField } from '../media/AttachmentField';
 
 interface ComposeFormProps {
   title: string;

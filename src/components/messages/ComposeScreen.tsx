@@ -34,7 +34,13 @@ export function ComposeScreen({ isEmail }: { isEmail: boolean }): ReactNode {
   );
 }
 
-function UnreachableState({ contact, isEmail }: { contact: ContactWithStatus; isEmail: boolean }): ReactNode {
+function UnreachableState({
+  contact,
+  isEmail,
+}: {
+  contact: ContactWithStatus;
+  isEmail: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   if (contact.isBlocked && !isEmail) {
     return (
@@ -54,7 +60,9 @@ function UnreachableState({ contact, isEmail }: { contact: ContactWithStatus; is
       hue="slate"
       title={t(`recipientReasons.${reason}`)}
       message={t(`errors.${reason}`)}
-      actions={[{ label: t('contacts.edit'), onPress: () => router.push(`/contacts/${contact.id}/edit`) }]}
+      actions={[
+        { label: t('contacts.edit'), onPress: () => router.push(`/contacts/${contact.id}/edit`) },
+      ]}
     />
   );
 }

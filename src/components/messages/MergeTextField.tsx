@@ -44,7 +44,9 @@ export function MergeTextField<Values extends FieldValues>({
     <Field
       label={label}
       hint={hint}
-      error={unknownPlaceholder ? t('templates.unknownField', { field: unknownPlaceholder }) : error}
+      error={
+        unknownPlaceholder ? t('templates.unknownField', { field: unknownPlaceholder }) : error
+      }
     >
       <TextInput
         ref={ref}
@@ -65,7 +67,11 @@ export function MergeTextField<Values extends FieldValues>({
         contentContainerStyle={{ gap: 8, paddingVertical: 2 }}
       >
         {MERGE_FIELDS.map((field) => (
-          <Chip key={field} label={`+ ${t(`mergeFields.${field}`)}`} onPress={() => insertField(field)} />
+          <Chip
+            key={field}
+            label={`+ ${t(`mergeFields.${field}`)}`}
+            onPress={() => insertField(field)}
+          />
         ))}
       </ScrollView>
     </Field>

@@ -68,7 +68,9 @@ function MessageBody({
         <Row gap={6}>
           <Icon name={isLink || attachment.url ? 'link' : 'attach'} size={18} color={color} />
           <Text variant="secondary" weight="semibold" color={color} numberOfLines={2}>
-            {isLink ? t('messages.linkTo', { name: attachment.name }) : (attachment.url ?? attachment.name)}
+            {isLink
+              ? t('messages.linkTo', { name: attachment.name })
+              : (attachment.url ?? attachment.name)}
           </Text>
         </Row>
       )}

@@ -68,7 +68,14 @@ function TemplateSender({ contact, onSend, onClose }: TemplateSenderProps): Reac
   const attachment = useMediaAsset(template?.mediaId ?? null).data ?? null;
   const values = buildMergeValues(contact, account);
   if (!template) {
-    return <TemplateChoices channels={CHANNELS} values={values} onSelect={setTemplate} onLeave={onClose} />;
+    return (
+      <TemplateChoices
+        channels={CHANNELS}
+        values={values}
+        onSelect={setTemplate}
+        onLeave={onClose}
+      />
+    );
   }
 
   const isEmail = template.channel === 'email';
@@ -77,9 +84,16 @@ function TemplateSender({ contact, onSend, onClose }: TemplateSenderProps): Reac
     .map((field) => t(`mergeFields.${field}`));
   return (
     <>
-      <MessagePreview template={{ ...template, attachment }} values={values} recipient={formatContactName(contact)} />
+      <MessagePreview
+        template={{ ...template, attachment }}
+        values={values}
+        recipient={formatContactName(contact)}
+      />
       {emptyFieldNames.length > 0 && (
-        <Notice tone="warning" message={t('messages.emptyFields', { fields: emptyFieldNames.join(', ') })} />
+        <Notice
+          tone="warning"
+          message={t('messages.emptyFields', { fields: emptyFieldNames.join(', ') })}
+        />
       )}
       {isEmail && <UnsubscribedNotice email={contact.email ?? ''} />}
       <Row gap={8}>

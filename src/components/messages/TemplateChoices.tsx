@@ -18,12 +18,22 @@ interface TemplateChoicesProps {
   onLeave(): void;
 }
 
-export function TemplateChoices({ channels, values, onSelect, onLeave }: TemplateChoicesProps): ReactNode {
+export function TemplateChoices({
+  channels,
+  values,
+  onSelect,
+  onLeave,
+}: TemplateChoicesProps): ReactNode {
   function renderTemplates(templates: Template[]): ReactNode {
     const matches = templates.filter((template) => channels.includes(template.channel));
     if (matches.length === 0) return <NoTemplatesState channel={channels[0]} onLeave={onLeave} />;
     return matches.map((template) => (
-      <TemplateCard key={template.id} template={template} values={values} onPress={() => onSelect(template)} />
+      <TemplateCard
+        key={template.id}
+        template={template}
+        values={values}
+        onPress={() => onSelect(template)}
+      />
     ));
   }
 

@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildTemplateFormSchema, isOversizedMms, type TemplateFormValues } from '@/domain/messageForms';
+import {
+  buildTemplateFormSchema,
+  isOversizedMms,
+  type TemplateFormValues,
+} from '@/domain/messageForms';
 import { type Channel, CHANNELS } from '@/domain/messages';
 
 import { Button, Card, Notice, Section } from '../common';
 import { ChipsInput, FormScreen, TextField } from '../form';
-import { AttachmentField } from '../media/AttachmentField';
 import { MergeTextField } from './MergeTextField';
 import { MessagePreview } from './MessagePreview';
 import { useSampleValues } from './useSampleValues';
+import { AttachmentField } from '../media/AttachmentField';
 
 interface TemplateFormProps {
   title: string;
@@ -23,7 +27,12 @@ interface TemplateFormProps {
   onSave(values: TemplateFormValues): void;
 }
 
-export function TemplateForm({ defaultValues, savesCopy, onSave, ...screenProps }: TemplateFormProps): ReactNode {
+export function TemplateForm({
+  defaultValues,
+  savesCopy,
+  onSave,
+  ...screenProps
+}: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const sampleValues = useSampleValues();
   const { control, formState, handleSubmit, setValue, trigger } = useForm<TemplateFormValues>({
@@ -56,7 +65,12 @@ export function TemplateForm({ defaultValues, savesCopy, onSave, ...screenProps 
           options={CHANNELS.map((value) => ({ value, label: t(`channels.${value}`) }))}
         />
         {message.channel === 'email' && (
-          <MergeTextField control={control} name="subject" label={t('messages.subject')} multiline={false} />
+          <MergeTextField
+            control={control}
+            name="subject"
+            label={t('messages.subject')}
+            multiline={false}
+          />
         )}
         <MergeTextField control={control} name="body" label={t('messages.body')} />
         <AttachmentField
@@ -66,16 +80,15 @@ export function TemplateForm({ defaultValues, savesCopy, onSave, ...screenProps 
           hint={t(`attachmentHints.${message.channel}`)}
         />
         {isOversizedMms(message) && (
-            <Button
-              variant="outline"
-              icon="link"
-              label={t('templates.sendAsLink')}
-              onPress={() => selectChannel('sms')}
-            />
-          
+          <Button
+            variant="outline"
+            icon="link"
+            label={t('templates.sendAsLink')}
+            onPress={() => selectChannel('sms')}
+          />
         )}
       </Card>
-      {body.trim() !== '' && (
+      {message.body.trim() !== '' && (
         <Section title={t('messages.preview')}>
           <MessagePreview
             template={message}

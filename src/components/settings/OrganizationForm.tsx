@@ -43,7 +43,9 @@ export function OrganizationForm(): ReactNode {
       title={t('settings.companyDetails')}
       isDirty={formState.isDirty}
       isSaving={saveOrganization.isPending}
-      onSave={handleSubmit((values) => saveOrganization.run(pickChangedFields(defaultValues, values)))}
+      onSave={handleSubmit((values) =>
+        saveOrganization.run(pickChangedFields(defaultValues, values)),
+      )}
     >
       <FormSection title={t('organization.identitySection')}>
         <TextField

@@ -1,6 +1,11 @@
 import type { Db } from '@/db/database';
 import { contacts, emailOptOuts } from '@/db/schema';
-import { type BulkPlan, MAX_BULK_CONTACT_COUNT, planBulkSend, type Recipient } from '@/domain/bulkPlan';
+import {
+  type BulkPlan,
+  MAX_BULK_CONTACT_COUNT,
+  planBulkSend,
+  type Recipient,
+} from '@/domain/bulkPlan';
 import { AppError } from '@/domain/errors';
 import type { MergeSender } from '@/domain/mergeFields';
 import type { Message } from '@/domain/messages';
@@ -29,7 +34,16 @@ export async function buildBulkPlan(
 ): Promise<BulkPlan> {
   const { id, firstName, lastName, company, city, phones, email } = contacts;
   const candidates = await db
-    .select({ id, firstName, lastName, company, city, phones, email, isBlocked: IS_CONTACT_BLOCKED })
+    .select({
+      id,
+      firstName,
+      lastName,
+      company,
+      city,
+      phones,
+      email,
+      isBlocked: IS_CONTACT_BLOCKED,
+    })
     .from(contacts)
     .where(await buildContactFilter(db, { listId }))
     .orderBy(contacts.sortKey)
@@ -51,5 +65,10 @@ export async function previewBulkSend(
   const template = await getTemplateMessage(db, templateId);
   const account = await getAccount(db, memberId);
   const { recipients, ...counts } = await buildBulkPlan(db, account, listId, template);
-  return { ...counts, template, recipientCount: recipients.length, firstRecipient: recipients[0] ?? null };
+  return {
+    ...counts,
+    template,
+    recipientCount: recipients.length,
+    firstRecipient: recipients[0] ?? null,
+  };
 }

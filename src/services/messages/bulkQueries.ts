@@ -27,7 +27,11 @@ export async function findBulkProgress(db: Db, bulkSendId: string): Promise<Bulk
 }
 
 /** Lists the member's bulk sends whose recipients are on this phone, newest first. */
-export async function listBulkSends(db: Db, memberId: string, limit: number): Promise<BulkProgress[]> {
+export async function listBulkSends(
+  db: Db,
+  memberId: string,
+  limit: number,
+): Promise<BulkProgress[]> {
   const recipientFilters = [queuedTexts, emailMessages].map((table) =>
     exists(db.select().from(table).where(eq(table.bulkSendId, bulkSends.id))),
   );
@@ -41,12 +45,20 @@ export async function listBulkSends(db: Db, memberId: string, limit: number): Pr
 }
 
 export async function findUnfinishedBulkText(db: Db): Promise<BulkProgress | null> {
-  const [text] = await db.select().from(queuedTexts).where(eq(queuedTexts.status, 'queued')).limit(1);
+  const [text] = await db
+    .select()
+    .from(queuedTexts)
+    .where(eq(queuedTexts.status, 'queued'))
+    .limit(1);
   return text ? findBulkProgress(db, text.bulkSendId) : null;
 }
 
 /** Lists the failed recipients first, then the queued ones. */
-export function listBulkRecipients(db: Db, bulkSend: BulkSend, limit: number): Promise<BulkRecipient[]> {
+export function listBulkRecipients(
+  db: Db,
+  bulkSend: BulkSend,
+  limit: number,
+): Promise<BulkRecipient[]> {
   const table = RECIPIENT_TABLES[bulkSend.channel];
   return db
     .select({

@@ -15,10 +15,10 @@ import type { BulkSendStatus, RecipientStatus } from '@/domain/messages';
 
 import type { ServiceContext } from '../context';
 import { requireCompleteDncList } from '../dnc';
-import { type Action, commitAction } from '../sync/action';
 import { buildBulkPlan, type BulkSelection } from './bulkPreview';
 import { getTemplateMessage } from './content';
 import { addEmail } from './emails';
+import { type Action, commitAction } from '../sync/action';
 
 /** Queues one message for each recipient, and returns the id of the bulk send. */
 export function startBulkSend(
@@ -72,7 +72,8 @@ export function retryFailedRecipients(context: ServiceContext, bulkSend: BulkSen
       .select()
       .from(emailMessages)
       .where(and(eq(emailMessages.bulkSendId, bulkSend.id), eq(emailMessages.status, 'failed')));
-    for (const email of failedEmails) action.setDerivedFields(emailMessageEntity, email, queuedState);
+    for (const email of failedEmails)
+      action.setDerivedFields(emailMessageEntity, email, queuedState);
   });
 }
 

@@ -5,12 +5,12 @@ import { getErrorCode } from '@/domain/errors';
 import type { RecipientStatus } from '@/domain/messages';
 
 import { type ContactWithStatus, findContact } from '../contactQueries';
-import type { Session } from '../session';
 import { requireCompleteDncList } from '../dnc';
-import { type Action, commitAction } from '../sync/action';
+import type { Session } from '../session';
 import { matchTexts } from './bulkSends';
 import { getAttachment } from './content';
 import { buildTextDraft, composeText } from './texts';
+import { type Action, commitAction } from '../sync/action';
 
 /** Opens the composer for the next recipient, and resolves when it closes. */
 export async function sendNextText(session: Session, bulkSend: BulkSend): Promise<void> {
@@ -51,7 +51,10 @@ async function findNextText({ db }: Action, bulkSendId: string): Promise<QueuedT
     if (!text) return null;
     const reason = findSkipReason(text, await findContact(db, text.contactId));
     if (!reason) return text;
-    await db.update(queuedTexts).set({ status: 'skipped', reason }).where(eq(queuedTexts.sequence, text.sequence));
+    await db
+      .update(queuedTexts)
+      .set({ status: 'skipped', reason })
+      .where(eq(queuedTexts.sequence, text.sequence));
   }
 }
 

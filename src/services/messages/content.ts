@@ -21,9 +21,18 @@ export async function getAttachment(db: Db, mediaId: string | null): Promise<Att
   return asset;
 }
 
-export async function getTemplateMessage(db: Db, templateId: string): Promise<Required<NamedMessage>> {
+export async function getTemplateMessage(
+  db: Db,
+  templateId: string,
+): Promise<Required<NamedMessage>> {
   const { name, channel, subject, body, mediaId } = await getTemplate(db, templateId);
-  return { templateName: name, channel, subject, body, attachment: await getAttachment(db, mediaId) };
+  return {
+    templateName: name,
+    channel,
+    subject,
+    body,
+    attachment: await getAttachment(db, mediaId),
+  };
 }
 
 export function logMessage(

@@ -9,8 +9,8 @@ import type { Message } from '@/domain/messages';
 import { getContact } from '../contactQueries';
 import type { ServiceContext } from '../context';
 import { addMediaAsset } from '../media';
-import { type Action, commitAction } from '../sync/action';
 import { logMessage, type MessageTarget, type NamedMessage } from './content';
+import { type Action, commitAction } from '../sync/action';
 
 interface Envelope {
   contactId: string;

@@ -5,12 +5,12 @@ import { exceedsSegmentLimit } from '@/domain/sms';
 import type { ComposerResult, TextDraft } from '@/gateways/sms';
 
 import { getContact } from '../contactQueries';
-import type { Session } from '../session';
 import { requireCompleteDncList } from '../dnc';
 import { addMediaAsset, fetchMediaLink } from '../media';
 import { getMediaFile } from '../mediaFiles';
-import { commitAction } from '../sync/action';
+import type { Session } from '../session';
 import { logMessage, type MessageTarget, type NamedMessage } from './content';
+import { commitAction } from '../sync/action';
 
 /** Texts `phone`, or else the contact's first callable number. A blocked attempt is logged. */
 export async function sendText(

@@ -8,7 +8,11 @@ import { RecipientRow } from '@/components/bulkSend/RecipientRow';
 import { Header, RecordList, RecordLoader, Screen } from '@/components/common';
 import { useBulkTextRunner } from '@/hooks/useBulkTextRunner';
 import { useLocalQuery, usePagedLocalQuery } from '@/hooks/useLocalQuery';
-import { type BulkProgress, findBulkProgress, listBulkRecipients } from '@/services/messages/bulkQueries';
+import {
+  type BulkProgress,
+  findBulkProgress,
+  listBulkRecipients,
+} from '@/services/messages/bulkQueries';
 
 export default function BulkProgressScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +25,13 @@ export default function BulkProgressScreen(): ReactNode {
   );
 }
 
-function BulkProgressView({ bulkSend, startsOnMount }: { bulkSend: BulkProgress; startsOnMount: boolean }): ReactNode {
+function BulkProgressView({
+  bulkSend,
+  startsOnMount,
+}: {
+  bulkSend: BulkProgress;
+  startsOnMount: boolean;
+}): ReactNode {
   const runner = useBulkTextRunner(bulkSend, startsOnMount);
   const recipients = usePagedLocalQuery(['bulkRecipients', bulkSend.id], (db, limit) =>
     listBulkRecipients(db, bulkSend, limit),

@@ -11,7 +11,9 @@ import { listBulkSends } from '@/services/messages/bulkQueries';
 export default function BulkHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useSession();
-  const history = usePagedLocalQuery(['bulkSends'], (db, limit) => listBulkSends(db, memberId, limit));
+  const history = usePagedLocalQuery(['bulkSends'], (db, limit) =>
+    listBulkSends(db, memberId, limit),
+  );
   const emptyState = (
     <EmptyState
       icon="paper-plane-outline"
@@ -22,7 +24,11 @@ export default function BulkHistoryScreen(): ReactNode {
   );
   return (
     <Screen header={<Header title={t('bulkSend.history')} />}>
-      <RecordList {...history} emptyState={emptyState} renderRow={(bulkSend) => <BulkSendCard bulkSend={bulkSend} />} />
+      <RecordList
+        {...history}
+        emptyState={emptyState}
+        renderRow={(bulkSend) => <BulkSendCard bulkSend={bulkSend} />}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,15 @@ import { BulkChoices, type BulkChoiceValues } from '@/components/bulkSend/BulkCh
 import { BulkPreviewSection } from '@/components/bulkSend/BulkPreviewSection';
 import { BulkSendCard } from '@/components/bulkSend/BulkSendCard';
 import { ConfirmSendButton } from '@/components/bulkSend/ConfirmSendButton';
-import { Header, HeaderButton, Notice, Screen, ScreenScroll, Section, SkeletonRows } from '@/components/common';
+import {
+  Header,
+  HeaderButton,
+  Notice,
+  Screen,
+  ScreenScroll,
+  Section,
+  SkeletonRows,
+} from '@/components/common';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useSession } from '@/hooks/useSession';
 import { translateError } from '@/i18n/messages';
@@ -31,7 +39,11 @@ export default function BulkSendScreen(): ReactNode {
   const preview = previewQuery.isSuccess ? previewQuery.data : null;
   const unfinishedSend = useLocalQuery(['unfinishedBulkText'], findUnfinishedBulkText).data;
   const historyButton = (
-    <HeaderButton icon="time-outline" label={t('bulkSend.history')} onPress={() => router.push('/bulk-send/history')} />
+    <HeaderButton
+      icon="time-outline"
+      label={t('bulkSend.history')}
+      onPress={() => router.push('/bulk-send/history')}
+    />
   );
   return (
     <Screen
@@ -46,7 +58,9 @@ export default function BulkSendScreen(): ReactNode {
         )}
         <BulkChoices values={choices} onChange={setChoices} />
         {selection && previewQuery.isPending && <SkeletonRows rowCount={2} />}
-        {previewQuery.isError && <Notice tone="error" message={translateError(t, previewQuery.error)} />}
+        {previewQuery.isError && (
+          <Notice tone="error" message={translateError(t, previewQuery.error)} />
+        )}
         {preview && <BulkPreviewSection preview={preview} />}
         {!selection && <Notice tone="info" message={t('bulkSend.introduction')} />}
       </ScreenScroll>

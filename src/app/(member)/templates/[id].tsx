@@ -7,14 +7,22 @@ import { TemplateForm } from '@/components/messages/TemplateForm';
 import type { TemplateFormValues } from '@/domain/messageForms';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useAccount } from '@/hooks/useSession';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { createTemplate, deleteTemplate, findTemplateWithAttachment, type TemplateWithAttachment, updateTemplate } from '@/services/templates';
+import { useAccount } from '@/hooks/useSession';
+import {
+  createTemplate,
+  deleteTemplate,
+  findTemplateWithAttachment,
+  type TemplateWithAttachment,
+  updateTemplate,
+} from '@/services/templates';
 
 export default function EditTemplateScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useLocalQuery(['templateWithAttachment', id], (db) => findTemplateWithAttachment(db, id));
+  const query = useLocalQuery(['templateWithAttachment', id], (db) =>
+    findTemplateWithAttachment(db, id),
+  );
   return (
     <RecordLoader title={t('templates.edit')} query={query}>
       {(template) => <TemplateEditor template={template} />}
@@ -30,9 +38,7 @@ function TemplateEditor({ template }: { template: TemplateWithAttachment }): Rea
   const deleteDialog = useDisclosure();
   const saveTemplate = useAction<TemplateFormValues>(
     (session, values) =>
-      canEdit
-        ? updateTemplate(session, openedTemplate, values)
-        : createTemplate(session, values),
+      canEdit ? updateTemplate(session, openedTemplate, values) : createTemplate(session, values),
     { successMessage: t('templates.saved'), onSuccess: router.back },
   );
   const removeTemplate = useAction(deleteTemplate, {
@@ -40,7 +46,12 @@ function TemplateEditor({ template }: { template: TemplateWithAttachment }): Rea
     onSuccess: router.back,
   });
   const deleteButton = (
-    <HeaderButton icon="trash-outline" label={t('common.delete')} isDisabled={isReadOnly} onPress={deleteDialog.open} />
+    <HeaderButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      isDisabled={isReadOnly}
+      onPress={deleteDialog.open}
+    />
   );
   return (
     <>

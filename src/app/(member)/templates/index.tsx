@@ -31,7 +31,11 @@ export default function TemplatesScreen(): ReactNode {
     />
   );
   return (
-    <Screen header={<Header title={t('modules.templates')} count={query.data?.length} actions={addButton} />}>
+    <Screen
+      header={
+        <Header title={t('modules.templates')} count={query.data?.length} actions={addButton} />
+      }
+    >
       <UnderlineTabs
         options={TABS.map((value) => ({ value, label: t(`channels.${value}`) }))}
         value={tab}
