@@ -1,4 +1,5 @@
 import type { Outcome, Stage } from './apiTypes';
+import { groupByKey } from './collections';
 import { type CountryCode, formatPhoneNumber } from './phoneNumbers';
 import { normalizeSearchText } from './search';
 
@@ -13,6 +14,9 @@ export const OUTCOMES = [
   'not_interested',
   'wrong_number',
 ] as const satisfies Outcome[];
+
+/** The most contacts that one action edits or adds to a list. */
+export const MAX_BULK_CONTACTS = 5000;
 
 export interface ContactIdentity {
   firstName: string;
@@ -30,12 +34,28 @@ export function getDisplayName(contact: ContactIdentity, country: CountryCode): 
   return getFullName(contact) || formatPhoneNumber(contact.phones[0] ?? '', country);
 }
 
-export function buildSearchColumns(contact: ContactIdentity): {
-  sortKey: string;
-  searchText: string;
-} {
+/** Tags and cities that differ only in case, accents or surrounding spaces have the same key. */
+export function buildMatchKey(text: string): string {
+  return normalizeSearchText(text).trim();
+}
+
+/** The quotes keep "auto" from matching inside "automotive" in the concatenated `tagKeys`. */
+export function buildTagKey(tag: string): string {
+  return JSON.stringify(buildMatchKey(tag));
+}
+
+/** Keeps the first of the values that share a match key, and drops blank ones. */
+export function removeSpellingVariants(values: string[]): string[] {
+  const valuesByKey = groupByKey(values, buildMatchKey);
+  valuesByKey.delete('');
+  return [...valuesByKey.values()].flatMap((variants) => variants.slice(0, 1));
+}
+
+export function buildSearchColumns(
+  contact: ContactIdentity & { city?: string | null; tags?: string[] },
+): Record<'sortKey' | 'searchText' | 'cityKey' | 'tagKeys', string> {
   const name = normalizeSearchText(getFullName(contact));
   const details = normalizeSearchText(`${contact.company ?? ''} ${contact.email ?? ''}`);
   const digits = contact.phones.map((phone) => phone.replace(/\D/g, '')).join(' ');
-  return { sortKey: name || digits, searchText: `${name} ${details} ${digits}` };
+  return { sortKey: name || digits, searchText: `${name} ${details} ${digits}`, cityKey: buildMatchKey(contact.city ?? ''), tagKeys: contact.tags?.map(buildTagKey).join('') ?? '' };
 }

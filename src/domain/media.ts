@@ -24,7 +24,8 @@ const MIME_TYPE_PATTERN = /^[\w.+-]{1,127}\/[\w.+-]{1,127}/;
 // File systems allow 255 bytes, and a code point takes up to 4.
 const MAX_NAME_CODE_POINTS = 63;
 const RETAINED_SUFFIX_LENGTH = 12;
-const UNSAFE_NAME_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029/\\:*?"<>|%#]/g;
+// Reserved in file names, or refused by java.net.URI, with which expo-file-system parses a path.
+const UNSAFE_NAME_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029/\\:*?"<>|%#^[\]]/g;
 const WEB_URL_PATTERN = /^(https?):\/\/([^\s/\\?#@:]+\.[^\s/\\?#@:.]+(?::\d+)?(?:[/?#]\S*)?)$/i;
 
 export function buildFileDraft(

@@ -6,8 +6,9 @@ import type { Attachment } from '@/domain/media';
 import type { LocalFile } from '@/gateways/files';
 import type { CapturePermission } from '@/gateways/media';
 import { findThumbnailUri, getMediaFile } from '@/services/mediaFiles';
-import { findMediaAsset, type MediaAssetWithUpload } from '@/services/mediaQueries';
+import { countQueuedUploads, findMediaAsset, type MediaAssetWithUpload } from '@/services/mediaQueries';
 import type { Session } from '@/services/session';
+import type { QueueCounts } from '@/services/sync/queue';
 
 import { useGateways } from './useGateways';
 import { useLocalQuery } from './useLocalQuery';
@@ -17,6 +18,11 @@ export function useMediaAsset(assetId: string | null): UseQueryResult<MediaAsset
   return useLocalQuery(['mediaAsset', assetId], async (db) =>
     assetId ? findMediaAsset(db, assetId) : null,
   );
+}
+
+/** Counts the files that exist only on this phone. */
+export function useUploadCounts(): QueueCounts {
+  return useLocalQuery(['uploadCounts'], countQueuedUploads).data ?? { pending: 0, failed: 0 };
 }
 
 export function useMediaFile(attachment: Attachment): UseQueryResult<LocalFile> {

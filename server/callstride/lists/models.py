@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -15,6 +15,7 @@ class ContactList(SyncedModel):
 
     name: Mapped[str]
     kind: Mapped[ListKind]
+    criteria: Mapped[dict[str, Any] | None]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
 

@@ -1,26 +1,35 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useContactLists } from '@/hooks/useLists';
+import { useContactList } from '@/hooks/useLists';
 import { setContactFilter, useContactFilterStore } from '@/stores/contactFilter';
 
-import {
-  HeaderPill,
-  IconButton,
-  Notice,
-  OptionSheet,
-  Row,
-  SearchField,
-  Touchable,
-} from '../common';
+import { Button, HeaderPill, IconButton, Row, SearchField, Sheet, Touchable } from '../common';
+import { ListFilterOptions } from '../lists/ListFilterOptions';
 
 export function ContactSearchBar(): ReactNode {
   const { t } = useTranslation();
   const { query, listId } = useContactFilterStore();
-  const { data: lists = [] } = useContactLists();
+  const { data: selectedList, isFetching } = useContactList(listId);
   const sheet = useDisclosure();
-  const selectedList = lists.find((list) => list.id === listId);
+
+  const isListDeleted = listId !== null && selectedList === null && !isFetching;
+  useEffect(() => {
+    if (isListDeleted) setContactFilter({ listId: null });
+  }, [isListDeleted]);
+
+  function selectList(selectedId: string | null): void {
+    sheet.close();
+    setContactFilter({ listId: selectedId });
+  }
+
+  function openRoute(route: '/lists' | '/lists/new'): void {
+    sheet.close();
+    router.push(route);
+  }
+
   return (
     <>
       <SearchField
@@ -42,30 +51,29 @@ export function ContactSearchBar(): ReactNode {
             aria-label={t('contacts.clearList', { name: selectedList.name })}
             hitSlop={8}
             style={{ flexShrink: 1 }}
-            onPress={() => setContactFilter({ listId: null })}
+            onPress={() => selectList(null)}
           >
             <HeaderPill label={selectedList.name} trailingIcon="close" />
           </Touchable>
         </Row>
       )}
-      <OptionSheet
+      <Sheet
         title={t('contacts.chooseList')}
         icon="albums-outline"
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        options={[
-          { value: null, label: t('contacts.allContacts') },
-          ...lists.map((list) => ({
-            value: list.id,
-            label: list.name,
-            detail: t('contacts.count', { count: list.contactCount }),
-          })),
-        ]}
-        value={listId}
-        onChange={(value) => setContactFilter({ listId: value })}
       >
-        {lists.length === 0 && <Notice tone="info" message={t('contacts.noLists')} />}
-      </OptionSheet>
+        <ListFilterOptions value={listId} onChange={selectList} />
+        <Row gap={8}>
+          <Button
+            fill
+            variant="outline"
+            label={t('lists.manage')}
+            onPress={() => openRoute('/lists')}
+          />
+          <Button fill label={t('lists.new')} onPress={() => openRoute('/lists/new')} />
+        </Row>
+      </Sheet>
     </>
   );
 }

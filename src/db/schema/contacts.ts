@@ -32,9 +32,14 @@ export const contacts = sqliteTable(
     createdAt: text().notNull(),
     sortKey: text().notNull(),
     searchText: text().notNull(),
+    cityKey: text().notNull().default(''),
+    tagKeys: text().notNull().default(''),
   },
-  // searchText is in the index so that a search scans it without reading table rows.
-  (table) => [index('contactsByStage').on(table.stage, table.sortKey, table.searchText)],
+  // Both indexes are covering, so a search or a list's count scans one without reading table rows.
+  (table) => [
+    index('contactsByStage').on(table.stage, table.sortKey, table.searchText),
+    index('contactsByCriteria').on(table.stage, table.cityKey, table.lastOutcome, table.ownerId, table.createdAt, table.tagKeys),
+  ],
 );
 
 export type Contact = typeof contacts.$inferSelect;

@@ -1,13 +1,15 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ApiRecord } from '@/domain/apiTypes';
+import type { ListCriteria, ListKind } from '@/domain/lists';
 
 import { defineEntity, syncedColumns } from '../entity';
 
 export const contactLists = sqliteTable('contactLists', {
   ...syncedColumns,
   name: text().notNull(),
-  kind: text().$type<ApiRecord<'contactList'>['kind']>().notNull(),
+  kind: text().$type<ListKind>().notNull(),
+  /** Null for a static list. */
+  criteria: text({ mode: 'json' }).$type<ListCriteria>(),
   createdBy: text().notNull(),
   createdAt: text().notNull(),
 });

@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, HeaderButton, RecordList, Screen, UnderlineTabs } from '@/components/common';
-import { ContactRow } from '@/components/contacts/ContactRow';
+import { renderSelectableRow } from '@/components/contacts/ContactRow';
 import { ContactSearchBar } from '@/components/contacts/ContactSearchBar';
 import { ContactsEmptyState } from '@/components/contacts/ContactsEmptyState';
 import { ContactsMenuButton } from '@/components/contacts/ContactsMenuButton';
+import { SelectionHeader } from '@/components/selection/SelectionHeader';
+import { SelectionToolbar } from '@/components/selection/SelectionToolbar';
 import type { Stage } from '@/domain/apiTypes';
 import { useContactSearch, useStageCounts } from '@/hooks/useContacts';
+import { useContactSelection } from '@/hooks/useContactSelection';
+import { useContactList } from '@/hooks/useLists';
 import { setContactFilter, useContactFilterStore } from '@/stores/contactFilter';
 
 const TAB_STAGES: Stage[] = ['client', 'lead', 'prospect', 'contact'];
@@ -18,8 +22,14 @@ export default function ContactsScreen(): ReactNode {
   const { stage, query, listId } = useContactFilterStore();
   const contactSearch = useContactSearch({ stage, query, listId });
   const stageCounts = useStageCounts({ query, listId });
+  const selection = useContactSelection({ stage, query, listId });
+  const { data: list } = useContactList(listId);
 
-  const header = (
+  const header = selection.selectedIds ? (
+    <SelectionHeader selection={selection}>
+      <ContactSearchBar />
+    </SelectionHeader>
+  ) : (
     <Header
       title={t('tabs.contacts')}
       count={stageCounts?.[stage]}
@@ -40,7 +50,7 @@ export default function ContactsScreen(): ReactNode {
     </Header>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={selection.selectedIds && <SelectionToolbar selection={selection} list={list} />}>
       <UnderlineTabs
         options={TAB_STAGES.map((value) => ({ value, label: t(`stageTabs.${value}`) }))}
         value={stage}
@@ -49,7 +59,7 @@ export default function ContactsScreen(): ReactNode {
       <RecordList
         {...contactSearch}
         scrollResetKey={`${stage}/${listId}/${query}`}
-        renderRow={(contact) => <ContactRow contact={contact} />}
+        renderRow={(contact) => renderSelectableRow(contact, selection)}
         emptyState={stageCounts && <ContactsEmptyState stageCounts={stageCounts} />}
       />
     </Screen>

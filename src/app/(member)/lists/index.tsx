@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Header, HeaderButton, RecordList, Screen } from '@/components/common';
+import { ListCard } from '@/components/lists/ListCard';
+import { useContactLists } from '@/hooks/useLists';
+
+export default function ListsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const listsQuery = useContactLists();
+  const createAction = {
+    icon: 'add',
+    label: t('lists.new'),
+    onPress: () => router.push('/lists/new'),
+  } as const;
+  const header = (
+    <Header
+      title={t('modules.lists')}
+      count={listsQuery.data?.length}
+      actions={<HeaderButton {...createAction} isPrimary />}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <RecordList
+        query={listsQuery}
+        renderRow={(list) => <ListCard list={list} />}
+        emptyState={
+          <EmptyState
+            icon="albums-outline"
+            title={t('lists.emptyTitle')}
+            message={t('lists.emptyMessage')}
+            actions={[{ ...createAction, label: t('lists.createFirst') }]}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_SHORT_TEXT_LENGTH } from '@/domain/validation';
+import { useAction } from '@/hooks/useAction';
+import { useContactLists } from '@/hooks/useLists';
+import { addContactsToList } from '@/services/contactSelection';
+
+import { Button, ListRow, RowGroup, TextInput } from '../common';
+import { Field } from '../form';
+import type { SelectionFormProps } from './TagsForm';
+import { LIST_ICONS } from '../lists/ListCard';
+
+export function AddToListForm({ contactIds, onSuccess }: SelectionFormProps): ReactNode {
+  const { t } = useTranslation();
+  const staticLists = useContactLists().data?.filter((list) => list.kind === 'static') ?? [];
+  const [typedName, setTypedName] = useState('');
+  const name = typedName.trim();
+  const addToList = useAction(addContactsToList, {
+    successMessage: t('selection.addedToList'),
+    onSuccess,
+  });
+  return (
+    <>
+      {staticLists.length > 0 && (
+        <RowGroup>
+          {staticLists.map((list) => (
+            <ListRow
+              key={list.id}
+              {...LIST_ICONS.static}
+              title={list.name}
+              detail={t('contacts.count', { count: list.contactCount })}
+              onPress={() => addToList.run({ contactIds, list })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Field label={t('selection.newListName')}>
+        <TextInput
+          aria-label={t('selection.newListName')}
+          value={typedName}
+          onChangeText={setTypedName}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
+        />
+      </Field>
+      <Button
+        label={t('selection.createList')}
+        isDisabled={name === ''}
+        isLoading={addToList.isPending}
+        onPress={() => addToList.run({ contactIds, list: { name } })}
+      />
+    </>
+  );
+}
