@@ -57,5 +57,10 @@ export function buildSearchColumns(
   const name = normalizeSearchText(getFullName(contact));
   const details = normalizeSearchText(`${contact.company ?? ''} ${contact.email ?? ''}`);
   const digits = contact.phones.map((phone) => phone.replace(/\D/g, '')).join(' ');
-  return { sortKey: name || digits, searchText: `${name} ${details} ${digits}`, cityKey: buildMatchKey(contact.city ?? ''), tagKeys: contact.tags?.map(buildTagKey).join('') ?? '' };
+  return {
+    sortKey: name || digits,
+    searchText: `${name} ${details} ${digits}`,
+    cityKey: buildMatchKey(contact.city ?? ''),
+    tagKeys: contact.tags?.map(buildTagKey).join('') ?? '',
+  };
 }

@@ -6,7 +6,11 @@ import type { Attachment } from '@/domain/media';
 import type { LocalFile } from '@/gateways/files';
 import type { CapturePermission } from '@/gateways/media';
 import { findThumbnailUri, getMediaFile } from '@/services/mediaFiles';
-import { countQueuedUploads, findMediaAsset, type MediaAssetWithUpload } from '@/services/mediaQueries';
+import {
+  countQueuedUploads,
+  findMediaAsset,
+  type MediaAssetWithUpload,
+} from '@/services/mediaQueries';
 import type { Session } from '@/services/session';
 import type { QueueCounts } from '@/services/sync/queue';
 

@@ -144,5 +144,7 @@ function selectMemberships(
   return db
     .select()
     .from(listMemberships)
-    .where(and(eq(listMemberships.listId, listId), matchAny(listMemberships.contactId, contactIds)));
+    .where(
+      and(eq(listMemberships.listId, listId), matchAny(listMemberships.contactId, contactIds)),
+    );
 }

@@ -21,7 +21,9 @@ CONTACT_LIST = SyncedEntity(
     rules=ContactListRules,
 )
 
-STATIC_LIST_REFERENCE = Reference("contactList", is_valid_target=lambda row: row["kind"] == "static")
+STATIC_LIST_REFERENCE = Reference(
+    "contactList", is_valid_target=lambda row: row["kind"] == "static"
+)
 
 LIST_MEMBERSHIP = SyncedEntity(
     name="listMembership",

@@ -36,10 +36,17 @@ export const ContactRow = memo(function ContactRow({
           role={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
           // A screen reader cannot swipe the row.
-          accessibilityActions={MESSAGE_ACTIONS.map(({ name, labelKey }) => ({ name, label: t(labelKey) }))}
-          onAccessibilityAction={(event) => openMessageScreen(contact.id, event.nativeEvent.actionName)}
+          accessibilityActions={MESSAGE_ACTIONS.map(({ name, labelKey }) => ({
+            name,
+            label: t(labelKey),
+          }))}
+          onAccessibilityAction={(event) =>
+            openMessageScreen(contact.id, event.nativeEvent.actionName)
+          }
           style={styles.content}
-          onPress={() => (isSelecting ? onToggle?.(contact.id) : router.push(`/contacts/${contact.id}`))}
+          onPress={() =>
+            isSelecting ? onToggle?.(contact.id) : router.push(`/contacts/${contact.id}`)
+          }
           onLongPress={onToggle && (() => onToggle(contact.id))}
         >
           <RowSummary contact={contact} />
@@ -55,7 +62,13 @@ export function renderSelectableRow(
   contact: ContactWithStatus,
   { selectedIds, toggleContact }: ContactSelection,
 ): ReactElement {
-  return <ContactRow contact={contact} isSelected={selectedIds?.has(contact.id)} onToggle={toggleContact} />;
+  return (
+    <ContactRow
+      contact={contact}
+      isSelected={selectedIds?.has(contact.id)}
+      onToggle={toggleContact}
+    />
+  );
 }
 
 function RowSummary({ contact }: { contact: ContactWithStatus }): ReactNode {

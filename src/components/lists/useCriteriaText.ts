@@ -42,7 +42,9 @@ export function useCriteriaText(): CriteriaText {
   }
 
   function describeList({ criteria, createdBy }: ContactList): string {
-    return criteria ? describeCriteria(criteria) : t('lists.createdBy', { name: getOwnerLabel(createdBy) });
+    return criteria
+      ? describeCriteria(criteria)
+      : t('lists.createdBy', { name: getOwnerLabel(createdBy) });
   }
 
   return { getOutcomeLabel, getOwnerLabel, describeCriteria, describeList };

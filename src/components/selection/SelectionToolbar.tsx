@@ -63,7 +63,10 @@ export function SelectionToolbar({ selection, list }: SelectionToolbarProps): Re
   }
 
   function getSheetProps(name: 'tag' | 'stage' | 'list'): SheetProps {
-    const titles = { title: t(`selectionTitles.${name}`), subtitle: t('contacts.count', { count }) };
+    const titles = {
+      title: t(`selectionTitles.${name}`),
+      subtitle: t('contacts.count', { count }),
+    };
     return { ...titles, ...ACTION_ICONS[name], ...getOverlayProps(name) };
   }
 
@@ -98,7 +101,7 @@ export function SelectionToolbar({ selection, list }: SelectionToolbarProps): Re
       <Sheet {...getSheetProps('list')}>
         <AddToListForm contactIds={contactIds} onSuccess={onSuccess} />
       </Sheet>
-      <AssignSheet {...getOverlayProps('assign')} contactIds={contactIds} onAssigned={onSuccess} />
+      <AssignSheet {...getOverlayProps('assign')} contactIds={contactIds} />
       {list && (
         <ConfirmDialog
           {...getOverlayProps('remove')}

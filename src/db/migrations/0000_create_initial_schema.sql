@@ -111,10 +111,13 @@ CREATE TABLE `contacts` (
 	`importId` text,
 	`createdAt` text NOT NULL,
 	`sortKey` text NOT NULL,
-	`searchText` text NOT NULL
+	`searchText` text NOT NULL,
+	`cityKey` text DEFAULT '' NOT NULL,
+	`tagKeys` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `contactsByStage` ON `contacts` (`stage`,`sortKey`,`searchText`);--> statement-breakpoint
+CREATE INDEX `contactsByCriteria` ON `contacts` (`stage`,`cityKey`,`lastOutcome`,`ownerId`,`createdAt`,`tagKeys`);--> statement-breakpoint
 CREATE TABLE `dncEntries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -181,6 +184,7 @@ CREATE TABLE `contactLists` (
 	`updatedAt` text NOT NULL,
 	`name` text NOT NULL,
 	`kind` text NOT NULL,
+	`criteria` text,
 	`createdBy` text NOT NULL,
 	`createdAt` text NOT NULL
 );

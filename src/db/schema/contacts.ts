@@ -38,7 +38,14 @@ export const contacts = sqliteTable(
   // Both indexes are covering, so a search or a list's count scans one without reading table rows.
   (table) => [
     index('contactsByStage').on(table.stage, table.sortKey, table.searchText),
-    index('contactsByCriteria').on(table.stage, table.cityKey, table.lastOutcome, table.ownerId, table.createdAt, table.tagKeys),
+    index('contactsByCriteria').on(
+      table.stage,
+      table.cityKey,
+      table.lastOutcome,
+      table.ownerId,
+      table.createdAt,
+      table.tagKeys,
+    ),
   ],
 );
 

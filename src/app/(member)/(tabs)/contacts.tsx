@@ -50,7 +50,10 @@ export default function ContactsScreen(): ReactNode {
     </Header>
   );
   return (
-    <Screen header={header} footer={selection.selectedIds && <SelectionToolbar selection={selection} list={list} />}>
+    <Screen
+      header={header}
+      footer={selection.selectedIds && <SelectionToolbar selection={selection} list={list} />}
+    >
       <UnderlineTabs
         options={TAB_STAGES.map((value) => ({ value, label: t(`stageTabs.${value}`) }))}
         value={stage}

@@ -3,14 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import {
-  Card,
-  Header,
-  RecordLoader,
-  Screen,
-  Text,
-  useBottomPadding,
-} from '@/components/common';
+import { Card, Header, RecordLoader, Screen, Text, useBottomPadding } from '@/components/common';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { MediaHeaderActions } from '@/components/media/MediaHeaderActions';
 import { MediaViewer } from '@/components/media/MediaViewer';

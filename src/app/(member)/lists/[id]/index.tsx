@@ -41,7 +41,8 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
   const contactSearch = useContactSearch({ listId, query });
   const selection = useContactSelection({ listId, query });
   const stageCounts = useStageCounts({ listId });
-  const contactCount = stageCounts && Object.values(stageCounts).reduce((sum, count) => sum + count);
+  const contactCount =
+    stageCounts && Object.values(stageCounts).reduce((sum, count) => sum + count);
 
   const searchField = (
     <SearchField placeholder={t('contacts.searchPlaceholder')} value={query} onChange={setQuery} />
