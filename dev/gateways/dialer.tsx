@@ -2,18 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-import type { DialerGateway } from '@/gateways/dialer';
+import type { DialerGateway, HandOffResult } from '@/gateways/dialer';
 
 import { DevButton, DevText } from '../panel/controls';
 
-const useActiveCall = create<{ call: { phone: string; endCall(): void } | null }>(() => ({
-  call: null,
-}));
+interface ActiveCall {
+  phone: string;
+  resolve(result: HandOffResult): void;
+}
+
+const useActiveCall = create<{ call: ActiveCall | null }>(() => ({ call: null }));
 
 export const fakeDialer: DialerGateway = {
   async placeCall(phone) {
-    await new Promise<void>((endCall) => useActiveCall.setState({ call: { phone, endCall } }));
+    const result = await new Promise<HandOffResult>((resolve) =>
+      useActiveCall.setState({ call: { phone, resolve } }),
+    );
     useActiveCall.setState({ call: null });
+    return result;
   },
 };
 
@@ -26,7 +32,8 @@ export function FakeCallScreen(): ReactNode {
           <DevText>Simulated call</DevText>
           <DevText size={28}>{call.phone}</DevText>
         </View>
-        <DevButton label="End call" color="#DC2626" onPress={call.endCall} />
+        <DevButton label="Decline the call prompt" onPress={() => call.resolve('cancelled')} />
+        <DevButton label="End call" color="#DC2626" onPress={() => call.resolve('returned')} />
       </View>
     )
   );
@@ -36,10 +43,10 @@ const styles = StyleSheet.create({
   screen: {
     position: 'absolute',
     inset: 0,
-    justifyContent: 'space-between',
+    gap: 12,
     paddingHorizontal: 48,
     paddingVertical: 96,
     backgroundColor: '#1C1C1E',
   },
-  callee: { alignItems: 'center', gap: 8 },
+  callee: { flex: 1, alignItems: 'center', gap: 8 },
 });

@@ -1,16 +1,28 @@
-import { type CallRequest, placeCall } from '@/services/calls';
-import { useCallStore } from '@/stores/call';
+import { type CallRequest, findPendingCall, type PendingCallWithMode, placeCall } from '@/services/calls';
+import type { Session } from '@/services/session';
+import { cancelCountdown, hideOutcomeSheet, showOutcomeSheet } from '@/stores/call';
 
 import { type ActionHandle, useAction } from './useAction';
+import { useLocalQuery } from './useLocalQuery';
 
 /** Calls a contact. The outcome sheet opens when the user returns. */
 export function usePlaceCall(): ActionHandle<CallRequest> {
-  return useAction(async (session, request: CallRequest) => {
-    useCallStore.setState({ isCallActive: true });
-    try {
-      await placeCall(session, session.gateways.dialer, request);
-    } finally {
-      useCallStore.setState({ isCallActive: false, isSheetDismissed: false });
-    }
-  });
+  return useAction(runCall);
+}
+
+export function usePendingCall(): PendingCallWithMode | null {
+  return useLocalQuery(['pendingCall'], findPendingCall).data ?? null;
+}
+
+export async function runCall(session: Session, request: CallRequest): Promise<void> {
+  cancelCountdown();
+  hideOutcomeSheet();
+  try {
+    const result = await placeCall(session, session.gateways.dialer, request);
+    if (result === 'returned') showOutcomeSheet();
+  } catch (error) {
+    // An earlier call that still awaits its outcome blocks this one.
+    showOutcomeSheet();
+    throw error;
+  }
 }

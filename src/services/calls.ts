@@ -1,119 +1,122 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
-import { contactEntity, type PendingCall, pendingCalls } from '@/db/schema';
-import type { Outcome } from '@/domain/apiTypes';
+import { campaigns, type Contact, type PendingCall, pendingCalls } from '@/db/schema';
+import { isWithinCallingHours } from '@/domain/callingHours';
+import type { DialMode } from '@/domain/campaigns';
 import { getDisplayName } from '@/domain/contacts';
 import { AppError } from '@/domain/errors';
 import { isCallable } from '@/domain/phoneNumbers';
-import type { DialerGateway } from '@/gateways/dialer';
+import type { DialerGateway, HandOffResult } from '@/gateways/dialer';
 
-import { findContact, getContact } from './contactQueries';
+import { getCampaign } from './campaignQueries';
+import { applyDialerEvent } from './campaigns';
+import { getContact } from './contactQueries';
 import type { ServiceContext } from './context';
-import { addDncEntries, addOptOut, requireCompleteDncList } from './dnc';
-import { commitAction } from './sync/action';
+import { requireCompleteDncList } from './dnc';
+import { type Action, commitAction } from './sync/action';
 import { getCorrectedTimeMs } from './sync/state';
 
 export interface CallRequest {
   contactId: string;
   /** Defaults to the contact's first callable number. */
   phone?: string;
+  campaignId?: string;
+  /** Without it, a campaign call outside calling hours is refused. */
+  isAllowedOutsideHours?: boolean;
 }
 
-export interface CallResult {
-  outcome: Outcome;
-  note: string;
-  isOptOut?: boolean;
+/** `mode` is null for a call outside a campaign. */
+export type PendingCallWithMode = PendingCall & { mode: DialMode | null };
+
+export async function findPendingCall(db: Db): Promise<PendingCallWithMode | null> {
+  const call = await db
+    .select({ ...getTableColumns(pendingCalls), mode: campaigns.mode })
+    .from(pendingCalls)
+    .leftJoin(campaigns, eq(campaigns.id, pendingCalls.campaignId))
+    .get();
+  return call ?? null;
 }
 
-export async function findPendingCall(db: Db): Promise<PendingCall | null> {
-  return (await db.select().from(pendingCalls).get()) ?? null;
-}
-
-/** Returns the time spent away from the app, or null if the app was killed during the call. */
+/** Returns the time spent away from the app, or null if the return was not observed. */
 export function getDurationSeconds({ startedAt, returnedAt }: PendingCall): number | null {
   return returnedAt ? Math.max(differenceInSeconds(returnedAt, startedAt), 0) : null;
 }
 
-/** Stores the pending call, hands it to the dialer and resolves when the user returns. */
-export async function placeCall(
-  context: ServiceContext,
-  dialer: DialerGateway,
-  request: CallRequest,
-): Promise<void> {
+/** Stores the pending call, hands it to the dialer and resolves when the hand-off ends. */
+export async function placeCall(context: ServiceContext, dialer: DialerGateway, request: CallRequest): Promise<HandOffResult> {
   const call = await createPendingCall(context, request);
-  if (!call) throw new AppError('do_not_call', `contactId=${request.contactId} is blocked`);
-  try {
-    await dialer.placeCall(call.phone);
-  } catch {
-    await discardPendingCall(context);
+  const result = await dialer.placeCall(call.phone).catch(async () => {
+    await discardPendingCall(context, call.id);
     throw new AppError('call_not_placed', `The dialer rejected callId=${call.id}`);
-  }
-  await context.database.runTransaction(async (db) => {
-    const returnedAt = new Date(await getCorrectedTimeMs(db)).toISOString();
-    await db.update(pendingCalls).set({ returnedAt }).where(eq(pendingCalls.id, call.id));
   });
+  if (result === 'cancelled') await discardPendingCall(context, call.id);
+  if (result === 'returned') await saveReturnTime(context, call.id);
+  return result;
 }
 
-/** Logs the pending call. Without one, as on a double tap, it has no effect. */
-export function logCallOutcome(
-  context: ServiceContext,
-  { outcome, note, isOptOut }: CallResult,
-): Promise<void> {
-  return commitAction(
-    context,
-    async (action) => {
-      const [call] = await action.db.delete(pendingCalls).returning();
-      if (!call) return;
-      const { contactId, phone, startedAt } = call;
-      const meta = { phone, note, durationSeconds: getDurationSeconds(call) };
-      action.logActivity({ type: 'call', contactId, outcome, at: startedAt, meta }, call.id);
-      const contact = await findContact(action.db, contactId);
-      if (contact) {
-        action.setDerivedFields(contactEntity, contact, {
-          lastOutcome: outcome,
-          lastCalledAt: startedAt,
-        });
-      }
-      if (isOptOut) await (contact ? addOptOut(action, contact) : addDncEntries(action, [phone]));
-    },
-    { isAllowedWhenReadOnly: true },
-  );
-}
-
-export async function discardPendingCall(context: ServiceContext): Promise<void> {
-  await context.database.runTransaction((db) => db.delete(pendingCalls));
-}
-
-/** Returns null, after logging the blocked attempt, for a contact on the Do-Not-Call list. */
-function createPendingCall(
-  context: ServiceContext,
-  request: CallRequest,
-): Promise<PendingCall | null> {
-  return commitAction(context, async (action) => {
+/** Checks that the contact may be called, and stores the call without dialing it. */
+export async function createPendingCall(context: ServiceContext, request: CallRequest): Promise<PendingCall> {
+  const storedCall = await commitAction(context, async (action) => {
     await requireCompleteDncList(action.db);
     const contact = await getContact(action.db, request.contactId);
     if (contact.isBlocked) {
+      // Throwing here would roll the activity back.
       action.logActivity({ type: 'call', contactId: contact.id, meta: { blocked: true } });
       return null;
     }
-    const callablePhones = contact.phones.filter(isCallable);
-    const phone = callablePhones.find((candidate) => !request.phone || candidate === request.phone);
-    if (!phone)
-      throw new AppError('not_callable', `contactId=${contact.id} has no callable number`);
-    if (await findPendingCall(action.db)) {
-      throw new AppError('call_pending', 'The previous call has no outcome');
+    const previousCall = await findPendingCall(action.db);
+    if (previousCall) throw new AppError('call_pending', `callId=${previousCall.id} has no outcome`);
+    const call = { ...buildCallFields(action, contact, request), id: context.createId() };
+    if (request.campaignId) {
+      await prepareCampaign(action, request.campaignId, contact);
+      if (call.isOutsideHours && !request.isAllowedOutsideHours) {
+        throw new AppError('outside_calling_hours', `contactId=${contact.id} is outside calling hours`);
+      }
     }
-    const call = {
-      id: context.createId(),
-      contactId: contact.id,
-      contactName: getDisplayName(contact, action.account.organization.country),
-      phone,
-      startedAt: action.now,
-      returnedAt: null,
-    };
     await action.db.insert(pendingCalls).values(call);
     return call;
   });
+  if (!storedCall) throw new AppError('do_not_call', `contactId=${request.contactId} is blocked`);
+  return storedCall;
+}
+
+export async function discardPendingCall({ database }: ServiceContext, callId: string): Promise<void> {
+  await database.runTransaction((db) => db.delete(pendingCalls).where(eq(pendingCalls.id, callId)));
+}
+
+function saveReturnTime({ database }: ServiceContext, callId: string): Promise<void> {
+  return database.runTransaction(async (db) => {
+    const returnedAt = new Date(await getCorrectedTimeMs(db)).toISOString();
+    await db.update(pendingCalls).set({ returnedAt }).where(eq(pendingCalls.id, callId));
+  });
+}
+
+function buildCallFields({ account: { organization }, now }: Action, contact: Contact, request: CallRequest): Omit<PendingCall, 'id'> {
+  const callablePhones = contact.phones.filter(isCallable);
+  const phone = callablePhones.find((candidate) => !request.phone || candidate === request.phone);
+  if (!phone) throw new AppError('not_callable', `contactId=${contact.id} has no callable number`);
+  return {
+    contactId: contact.id,
+    contactName: getDisplayName(contact, organization.country),
+    campaignId: request.campaignId ?? null,
+    phone,
+    isOutsideHours: !isWithinCallingHours(organization, contact.timeZones, new Date(now)),
+    startedAt: now,
+    returnedAt: null,
+  };
+}
+
+/** Checks status and ownership, and stores the cursor past any contacts that were excluded. */
+async function prepareCampaign(action: Action, campaignId: string, contact: Contact): Promise<void> {
+  const campaign = await getCampaign(action.db, campaignId);
+  const memberId = action.account.member.id;
+  if (campaign.status === 'draft' || campaign.status === 'paused') {
+    throw new AppError('campaign_inactive', `campaignId=${campaignId} has status=${campaign.status}`);
+  }
+  if (campaign.ownerId !== memberId || contact.ownerId !== memberId) {
+    throw new AppError('assigned_to_teammate', `memberId=${memberId} does not own campaignId=${campaignId} and contactId=${contact.id}`);
+  }
+  await applyDialerEvent(action, campaign, { type: 'skip', contactIds: [] });
 }

@@ -29,3 +29,4 @@ class Campaign(SyncedModel):
     # Maps each exclusion reason to the number of contacts omitted from the queue at start.
     exclusion_counts: Mapped[dict[str, Any]] = mapped_column(default={})
     created_at: Mapped[datetime]
+    started_at: Mapped[datetime | None]

@@ -33,6 +33,7 @@ class CampaignFields(ApiSchema):
     cursor: int = Field(default=0, ge=0, le=MAX_QUEUE_LENGTH)
     exclusion_counts: dict[ExclusionReason, ContactCount] = Field(default={})
     created_at: Timestamp
+    started_at: Timestamp | None = None
 
 
 class CampaignRecord(SyncedRecord, CampaignFields):

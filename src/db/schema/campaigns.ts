@@ -20,6 +20,7 @@ export const campaigns = sqliteTable(
     cursor: integer().notNull().default(0),
     exclusionCounts: text({ mode: 'json' }).$type<ExclusionCounts>().notNull().default({}),
     createdAt: text().notNull(),
+    startedAt: text(),
     queue: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   },
   (table) => [index('campaignsByOwner').on(table.ownerId, table.status)],
