@@ -18,7 +18,7 @@ export function getMinuteOfDay(time: Date, timeZone?: string): number {
 }
 
 /** Returns `minuteOfDay` as a device time, on a date without a daylight saving transition. */
-export function buildTimeOfDay(minuteOfDay: number): Date {
+function buildTimeOfDay(minuteOfDay: number): Date {
   return new Date(2024, 0, 15, 0, minuteOfDay);
 }
 

@@ -71,3 +71,11 @@ export function sumExclusionCounts(plans: QueuePlan[]): ExclusionCounts {
     ]),
   );
 }
+
+export function countQueuedContacts(plans: QueuePlan[]): number {
+  return plans.reduce((total, plan) => total + plan.queue.length, 0);
+}
+
+export function isInProgress(status: CampaignStatus): boolean {
+  return status === 'active' || status === 'paused';
+}

@@ -15,6 +15,8 @@ export interface CampaignInput {
   details: CampaignDetails;
 }
 
+export type StartRequest = CampaignInput & { isForTeam?: boolean };
+
 /** Creates a draft, or edits the details of an existing campaign. */
 export function saveCampaign(context: ServiceContext, { campaignId, details }: CampaignInput): Promise<string> {
   return commitAction(context, async (action) => {
@@ -30,7 +32,7 @@ export function saveCampaign(context: ServiceContext, { campaignId, details }: C
 /** Takes the queue snapshot. Returns the id of each started campaign, which is one per owner. */
 export function startCampaign(
   context: ServiceContext,
-  { campaignId, details, isForTeam = false }: CampaignInput & { isForTeam?: boolean },
+  { campaignId, details, isForTeam = false }: StartRequest,
 ): Promise<string[]> {
   return commitAction(context, async (action) => {
     const draft = campaignId ? await getCampaign(action.db, campaignId) : null;

@@ -14,6 +14,8 @@ CAMPAIGN = SyncedEntity(
         "owner_id": MEMBER_REFERENCE,
         "list_id": Reference("contactList"),
         "source_campaign_id": Reference("campaign"),
+        "answer_template_id": Reference("template"),
+        "no_answer_template_id": Reference("template"),
     },
     immutable_columns=("created_at",),
     rules=CampaignRules,

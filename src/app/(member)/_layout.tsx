@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { JoinForm } from '@/components/auth/JoinForm';
 import { OnboardingForm } from '@/components/auth/OnboardingForm';
-import { OutcomeSheet } from '@/components/dialer/OutcomeSheet';
+import { CallHost } from '@/components/dialer/CallHost';
 import { BackgroundWork } from '@/components/shell/BackgroundWork';
 import { SessionProviders } from '@/components/shell/SessionProviders';
 import { useAccount } from '@/hooks/useSession';
@@ -27,8 +27,12 @@ function MemberNavigator(): ReactNode {
   if (member.name === '') return <JoinForm />;
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
-      <OutcomeSheet />
+      <CallHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="campaigns/[id]/dial" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </CallHost>
       <BackgroundWork />
     </>
   );

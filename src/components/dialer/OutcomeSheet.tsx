@@ -1,60 +1,91 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import type { PendingCall } from '@/db/schema';
+import type { Stage } from '@/domain/apiTypes';
 import { MAX_LONG_TEXT_LENGTH } from '@/domain/validation';
-import { useAction } from '@/hooks/useAction';
-import { useFormat } from '@/hooks/useFormat';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import {
-  discardPendingCall,
-  findPendingCall,
-  getDurationSeconds,
-  logCallOutcome,
-} from '@/services/calls';
-import { useCallStore } from '@/stores/call';
+import type { CallResult } from '@/services/callOutcomes';
 
 import { Avatar, Button, Sheet, TextInput } from '../common';
+import { CallbackStep } from './CallbackStep';
 import { OutcomeGrid } from './OutcomeGrid';
+import { StageStep } from './StageStep';
 
-/** Asks for the outcome of the pending call, on any screen and after a restart. */
-export function OutcomeSheet(): ReactNode {
-  const { data: call } = useLocalQuery(['pendingCall'], findPendingCall);
-  return call && <PendingCallSheet key={call.id} call={call} />;
+type Answers = Omit<CallResult, 'note'>;
+
+interface OutcomeSheetProps {
+  isOpen: boolean;
+  title: string;
+  contactId: string;
+  contactName: string;
+  detail?: string;
+  initialNote?: string;
+  isStageRequired?: boolean;
+  /** Rendered below the outcomes. */
+  children?: ReactNode;
+  onSubmit(result: CallResult): void;
+  onClose(): void;
 }
 
-function PendingCallSheet({ call }: { call: PendingCall }): ReactNode {
+/** Asks for an outcome, then for a callback time and a stage where they apply. */
+export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
+  const { contactId, contactName: name } = props;
   const { t } = useTranslation();
-  const { formatApproximateDuration } = useFormat();
-  const isOpen = useCallStore((state) => !state.isCallActive && !state.isSheetDismissed);
-  const [note, setNote] = useState('');
-  const logOutcome = useAction(logCallOutcome);
-  const discardCall = useAction(discardPendingCall);
-  const durationSeconds = getDurationSeconds(call);
-  const duration = durationSeconds !== null && formatApproximateDuration(durationSeconds);
+  const [note, setNote] = useState(props.initialNote ?? '');
+  const [step, setStep] = useState<{ question: 'callback' | 'stage'; answers: Answers } | null>(null);
+
+  function submitAnswers(answers: Answers): void {
+    Keyboard.dismiss();
+    const lacksStage = props.isStageRequired && !answers.stage && !answers.isOptOut;
+    if (answers.outcome === 'callback' && !answers.task) setStep({ question: 'callback', answers });
+    else if (lacksStage) setStep({ question: 'stage', answers });
+    else props.onSubmit({ ...answers, note: note.trim() });
+  }
+
+  function submitCallback(dueTime: Date): void {
+    const task = { title: t('dialer.callbackTask', { name }), dueAt: dueTime.toISOString() };
+    submitAnswers({ outcome: 'callback', task });
+  }
+
+  function submitStage(answers: Answers, stage: Stage, followUpTime: Date | null): void {
+    const task = followUpTime ? { title: t('dialer.followUpTask', { name }), dueAt: followUpTime.toISOString() } : answers.task;
+    submitAnswers({ ...answers, stage, task });
+  }
+
+  const detail = step ? t(`outcomes.${step.answers.outcome}`) : props.detail;
   return (
     <Sheet
-      title={t('dialer.outcomeTitle')}
-      subtitle={[call.contactName, duration].filter(Boolean).join(' · ')}
-      leading={<Avatar recordId={call.contactId} name={call.contactName} />}
-      isOpen={isOpen}
-      onClose={() => useCallStore.setState({ isSheetDismissed: true })}
+      title={step ? t(`dialer.${step.question}Title`) : props.title}
+      subtitle={[name, detail].filter(Boolean).join(' · ')}
+      leading={<Avatar recordId={contactId} name={name} />}
+      isOpen={props.isOpen}
+      onClose={props.onClose}
     >
-      <TextInput
-        aria-label={t('contacts.addNote')}
-        placeholder={t('contacts.addNote')}
-        icon="create-outline"
-        defaultValue={note}
-        onChangeText={setNote}
-        maxLength={MAX_LONG_TEXT_LENGTH}
-      />
-      <OutcomeGrid
-        onSelect={(outcome) => logOutcome.run({ outcome, note: note.trim() })}
-        onOptOut={() =>
-          logOutcome.run({ outcome: 'not_interested', note: note.trim(), isOptOut: true })
-        }
-      />
-      <Button variant="link" label={t('dialer.notPlaced')} onPress={discardCall.run} />
+      {step?.question === 'callback' && <CallbackStep onSelect={submitCallback} />}
+      {step?.question === 'stage' && (
+        <StageStep
+          contactId={contactId}
+          offersFollowUp={!step.answers.task}
+          onSelect={(stage, followUpTime) => submitStage(step.answers, stage, followUpTime)}
+        />
+      )}
+      {step ? (
+        <Button variant="link" label={t('dialer.backToOutcomes')} onPress={() => setStep(null)} />
+      ) : (
+        <>
+          <TextInput
+            aria-label={t('contacts.addNote')}
+            placeholder={t('contacts.addNote')}
+            icon="create-outline"
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_LONG_TEXT_LENGTH}
+            enterKeyHint="done"
+          />
+          <OutcomeGrid onSelect={submitAnswers} />
+          {props.children}
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAction } from '@/hooks/useAction';
+import { useAccount } from '@/hooks/useSession';
+import { discardPendingCall } from '@/services/calls';
+import { setCampaignPaused } from '@/services/campaigns';
+import { type DialerView, skipContact } from '@/services/dialer';
+import { cancelCountdown, showOutcomeSheet } from '@/stores/call';
+
+import { Button, IconButton, Row } from '../common';
+import { CountdownButton } from './CountdownButton';
+
+interface CallControlsProps {
+  view: DialerView;
+  hasCountdown: boolean;
+  onCall(): void;
+}
+
+/** The dialer's bottom row. Its main action stays at the end, under the thumb, in every state. */
+export function CallControls({ view, hasCountdown, onCall }: CallControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const { isReadOnly } = useAccount();
+  const skip = useAction(skipContact);
+  const setPaused = useAction(setCampaignPaused);
+  const discardCall = useAction(discardPendingCall);
+  const { campaign, contact, pendingCall } = view;
+  const campaignId = campaign.id;
+
+  function changeStatus(isPaused: boolean): void {
+    cancelCountdown();
+    setPaused.run({ campaignId, isPaused });
+  }
+
+  if (pendingCall) {
+    return (
+      <ControlRow secondary={{ label: t('dialer.notPlacedShort'), onPress: () => discardCall.run(pendingCall.id) }}>
+        <Button label={t('dialer.logOutcome')} icon="create-outline" fill onPress={showOutcomeSheet} />
+      </ControlRow>
+    );
+  }
+  if (!contact) return null;
+  if (campaign.status === 'paused') {
+    return (
+      <ControlRow>
+        <Button label={t('campaigns.resume')} icon="play" fill isDisabled={isReadOnly} onPress={() => changeStatus(false)} />
+      </ControlRow>
+    );
+  }
+  if (hasCountdown) {
+    return (
+      <ControlRow secondary={{ label: t('common.cancel'), onPress: cancelCountdown }}>
+        <CountdownButton key={contact.id} onFinish={onCall} />
+      </ControlRow>
+    );
+  }
+  return (
+    <ControlRow>
+      <IconButton icon="pause" hue="slate" label={t('campaigns.pause')} isDisabled={isReadOnly} style={styles.pause} onPress={() => changeStatus(true)} />
+      <Button variant="outline" label={t('dialer.skip')} isDisabled={isReadOnly} onPress={() => skip.run({ campaignId, contactId: contact.id })} />
+      <Button variant="call" label={t('contacts.call')} icon="call" fill isDisabled={isReadOnly} onPress={onCall} />
+    </ControlRow>
+  );
+}
+
+function ControlRow({ secondary, children }: { secondary?: { label: string; onPress(): void }; children: ReactNode }): ReactNode {
+  return (
+    <Row gap={8} align="stretch" style={styles.row}>
+      {secondary && (
+        <Row style={styles.secondary}>
+          <Button variant="outline" fill {...secondary} />
+        </Row>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 58 },
+  secondary: { width: 122 },
+  pause: { width: 48, height: 'auto' },
+});
