@@ -24,7 +24,7 @@ import { useAudienceOptions } from './useAudienceOptions';
 interface CampaignFormProps {
   /** Omitted for a new campaign. */
   campaign?: Campaign;
-  defaults: Partial<CampaignDetails>;
+  defaults: Partial<CampaignDetails> & { isForTeam?: boolean };
 }
 
 export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNode {
@@ -35,7 +35,7 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
     resolver: zodResolver(campaignFormSchema),
     defaultValues: buildCampaignFormValues(defaults),
   });
-  const [isForTeam, setIsForTeam] = useState(false);
+  const [isForTeam, setIsForTeam] = useState(isManager && defaults.isForTeam === true);
   const audience = useWatch({ control, name: 'audience' });
   const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
   const sourceCampaignId = defaults.sourceCampaignId ?? null;
@@ -69,7 +69,7 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
         {isDraft && (
           <>
             <SelectField control={control} name="audience" label={t('entities.contactList')} icon="list-outline" placeholder={t('contacts.chooseList')} options={audienceOptions} />
-            {isManager && hasTeam && <SwitchRow label={t('campaigns.wholeTeam')} hint={t('campaigns.wholeTeamHint')} value={isForTeam} onChange={setIsForTeam} />}
+            {isManager && (hasTeam || isForTeam) && <SwitchRow label={t('campaigns.wholeTeam')} hint={t('campaigns.wholeTeamHint')} value={isForTeam} onChange={setIsForTeam} />}
             {audience !== '' && <QueuePreview query={plansQuery} isForTeam={isForTeam} />}
           </>
         )}

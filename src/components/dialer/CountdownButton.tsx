@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { COUNTDOWN_SECONDS } from '@/domain/dialer';
 import { useCountdown } from '@/hooks/useCountdown';
+import { cancelCountdown } from '@/stores/call';
 import { RADII } from '@/theme/tokens';
 import { createStyles } from '@/theme/useTheme';
 
@@ -21,6 +23,14 @@ export function CountdownButton({ onFinish }: { onFinish(): void }): ReactNode {
     const targetRatio = (COUNTDOWN_SECONDS - seconds + 1) / COUNTDOWN_SECONDS;
     elapsedRatio.set(withTiming(targetRatio, { duration: 1000, easing: Easing.linear }));
   }, [elapsedRatio, seconds]);
+
+  useEffect(() => {
+    // Otherwise reopening the app, possibly hours later, would place a call.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') cancelCountdown();
+    });
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Touchable onPress={onFinish} style={styles.button}>

@@ -8,9 +8,9 @@ import { useCampaign } from '@/hooks/useCampaigns';
 
 export default function NewCampaignScreen(): ReactNode {
   const { t } = useTranslation();
-  const { listId, sourceCampaignId } = useLocalSearchParams<{ listId?: string; sourceCampaignId?: string }>();
+  const { listId, sourceCampaignId, team } = useLocalSearchParams<{ listId?: string; sourceCampaignId?: string; team?: string }>();
   const sourceQuery = useCampaign(sourceCampaignId ?? null);
-  if (!sourceCampaignId) return <CampaignForm defaults={{ listId }} />;
+  if (!sourceCampaignId) return <CampaignForm defaults={{ listId, isForTeam: team === '1' }} />;
   return (
     <RecordLoader title={t('campaigns.new')} query={sourceQuery}>
       {(source) => <CampaignForm defaults={{ ...source, name: '', sourceCampaignId }} />}
