@@ -3,7 +3,10 @@ import type { ApiRecord } from '@/domain/apiTypes';
 import { buildContact, buildSyncedFields, MEMBER_ID, PAST_TIMESTAMP } from './records';
 
 /** Builds "Lead 1" with the number +15125550101, and so on. */
-export function buildLead(position: number, fields: Partial<ApiRecord<'contact'>> = {}): ApiRecord<'contact'> {
+export function buildLead(
+  position: number,
+  fields: Partial<ApiRecord<'contact'>> = {},
+): ApiRecord<'contact'> {
   return buildContact({
     id: `lead-${position}`,
     firstName: 'Lead',
@@ -13,7 +16,10 @@ export function buildLead(position: number, fields: Partial<ApiRecord<'contact'>
   });
 }
 
-export function buildCampaign(contacts: { id: string }[], fields: Partial<ApiRecord<'campaign'>> = {}): ApiRecord<'campaign'> {
+export function buildCampaign(
+  contacts: { id: string }[],
+  fields: Partial<ApiRecord<'campaign'>> = {},
+): ApiRecord<'campaign'> {
   return {
     ...buildSyncedFields(),
     ownerId: MEMBER_ID,

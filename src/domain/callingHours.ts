@@ -43,7 +43,11 @@ export interface CallingHoursFormValues {
 export function buildCallingHoursFormValues(hours: CallingHours): CallingHoursFormValues {
   const isAnyTime = hours.callingEndMinute - hours.callingStartMinute === MINUTES_PER_DAY;
   const { callingStartMinute, callingEndMinute } = isAnyTime ? DEFAULT_HOURS : hours;
-  return { isAnyTime, start: buildTimeOfDay(callingStartMinute), end: buildTimeOfDay(callingEndMinute) };
+  return {
+    isAnyTime,
+    start: buildTimeOfDay(callingStartMinute),
+    end: buildTimeOfDay(callingEndMinute),
+  };
 }
 
 export function buildCallingHours({ isAnyTime, start, end }: CallingHoursFormValues): CallingHours {

@@ -33,7 +33,8 @@ export type DialerEvent =
 /** Events name their contacts, so a repeated or outdated event cannot advance past another one. */
 export function reduceDialer(state: DialerState, event: DialerEvent): DialerState {
   if (state.status === 'completed') return state;
-  if (state.status === 'draft') return event.type === 'start' ? startQueue(state, event.queue) : state;
+  if (state.status === 'draft')
+    return event.type === 'start' ? startQueue(state, event.queue) : state;
   switch (event.type) {
     case 'start':
       return state;
@@ -69,23 +70,33 @@ export function getOfferedTemplateId(
 }
 
 /** Returns the number after `dialedPhone`, if `outcome` leaves a reason to try it. */
-export function getRetryPhone(phones: string[], dialedPhone: string, outcome: Outcome): string | null {
+export function getRetryPhone(
+  phones: string[],
+  dialedPhone: string,
+  outcome: Outcome,
+): string | null {
   if (outcome !== 'wrong_number' && !UNANSWERED_OUTCOMES.includes(outcome)) return null;
   return phones.slice(phones.indexOf(dialedPhone) + 1).find(isCallable) ?? null;
 }
 
 function startQueue(state: DialerState, queue: string[]): DialerState {
   if (queue.length > MAX_QUEUE_LENGTH) {
-    throw new AppError('queue_too_long', `queue.length=${queue.length} exceeds ${MAX_QUEUE_LENGTH}`, {
-      limit: MAX_QUEUE_LENGTH,
-    });
+    throw new AppError(
+      'queue_too_long',
+      `queue.length=${queue.length} exceeds ${MAX_QUEUE_LENGTH}`,
+      {
+        limit: MAX_QUEUE_LENGTH,
+      },
+    );
   }
   return advanceCursor({ ...state, status: 'active', queue, cursor: 0 }, []);
 }
 
 function advanceCursor(state: DialerState, contactIds: string[]): DialerState {
   const finishedIds = new Set(contactIds);
-  const cursor = state.queue.findIndex((id, index) => index >= state.cursor && !finishedIds.has(id));
+  const cursor = state.queue.findIndex(
+    (id, index) => index >= state.cursor && !finishedIds.has(id),
+  );
   return cursor === -1
     ? { ...state, cursor: state.queue.length, status: 'completed', hasCountdown: false }
     : { ...state, cursor };

@@ -9,5 +9,7 @@ export function useCallingHoursText(): string {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { isAnyTime, start, end } = buildCallingHoursFormValues(useAccount().organization);
-  return isAnyTime ? t('callingHours.anyTime') : t('callingHours.range', { start: formatTime(start), end: formatTime(end) });
+  return isAnyTime
+    ? t('callingHours.anyTime')
+    : t('callingHours.range', { start: formatTime(start), end: formatTime(end) });
 }

@@ -1,4 +1,9 @@
-import { type CallRequest, findPendingCall, type PendingCallWithMode, placeCall } from '@/services/calls';
+import {
+  type CallRequest,
+  findPendingCall,
+  type PendingCallWithMode,
+  placeCall,
+} from '@/services/calls';
 import type { Session } from '@/services/session';
 import { cancelCountdown, hideOutcomeSheet, showOutcomeSheet } from '@/stores/call';
 

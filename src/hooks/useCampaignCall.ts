@@ -27,7 +27,8 @@ export function useCampaignCall(campaignId: string): CampaignCall {
   const [refusedRequest, setRefusedRequest] = useState<CallRequest | null>(null);
 
   async function deferOrPrompt(session: Session, request: CallRequest): Promise<void> {
-    const count = hoursChoice.current === 'defer' ? await deferOutsideHours(session, campaignId) : 0;
+    const count =
+      hoursChoice.current === 'defer' ? await deferOutsideHours(session, campaignId) : 0;
     if (count > 0) showToast('info', t('callingHours.deferred', { count }));
     else setRefusedRequest(request);
   }

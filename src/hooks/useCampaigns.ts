@@ -18,7 +18,9 @@ export function useCampaign(campaignId: string | null): UseQueryResult<Campaign 
 }
 
 export function useQueuePlans(request: QueueRequest | null): UseQueryResult<QueuePlan[] | null> {
-  return useLocalQuery(['queuePlans', request], async (db) => request && planQueues(db, request), { keepsPreviousData: true });
+  return useLocalQuery(['queuePlans', request], async (db) => request && planQueues(db, request), {
+    keepsPreviousData: true,
+  });
 }
 
 /** Starts a campaign from its editor, and opens the dialer if the signed-in member will call. */

@@ -1,7 +1,16 @@
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
-import { activities, type Activity, activityEntity, type Contact, contactEntity, pendingCalls, taskEntity, tasks } from '@/db/schema';
+import {
+  activities,
+  type Activity,
+  activityEntity,
+  type Contact,
+  contactEntity,
+  pendingCalls,
+  taskEntity,
+  tasks,
+} from '@/db/schema';
 import type { ActivityMeta, Outcome, Stage } from '@/domain/apiTypes';
 import { AppError } from '@/domain/errors';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/validation';
@@ -35,7 +44,10 @@ export function logCallOutcome(
   return commitAction(
     context,
     async (action) => {
-      const [call] = await action.db.delete(pendingCalls).where(eq(pendingCalls.id, callId)).returning();
+      const [call] = await action.db
+        .delete(pendingCalls)
+        .where(eq(pendingCalls.id, callId))
+        .returning();
       if (!call) return null;
       const { contactId, campaignId, phone, startedAt: at } = call;
       const { outcome, stage, isOptOut } = result;
@@ -57,7 +69,10 @@ export function logCallOutcome(
 }
 
 /** Replaces a logged outcome, and reverts the opt-out or callback task that it created. */
-export function correctCallOutcome(context: ServiceContext, { callId, ...result }: OutcomeRequest): Promise<void> {
+export function correctCallOutcome(
+  context: ServiceContext,
+  { callId, ...result }: OutcomeRequest,
+): Promise<void> {
   return commitAction(context, async (action) => {
     const call = await findLoggedCall(action.db, callId);
     if (!call) throw new AppError('record_not_found', `callId=${callId} was not found`);
@@ -65,12 +80,22 @@ export function correctCallOutcome(context: ServiceContext, { callId, ...result 
     const { optOut, callbackTaskId, ...retainedMeta } = activity.meta;
     if (optOut && !result.isOptOut) await removeOptOut(action, contact);
     if (callbackTaskId) await deleteOpenTask(action, String(callbackTaskId));
-    const resultMeta = await applyCallResult(action, { contact, phone: String(retainedMeta.phone), at: activity.at }, result);
-    action.updateRecord(activityEntity, activity, { outcome: result.outcome, meta: { ...retainedMeta, ...resultMeta } });
+    const resultMeta = await applyCallResult(
+      action,
+      { contact, phone: String(retainedMeta.phone), at: activity.at },
+      result,
+    );
+    action.updateRecord(activityEntity, activity, {
+      outcome: result.outcome,
+      meta: { ...retainedMeta, ...resultMeta },
+    });
   });
 }
 
-export async function findLoggedCall(db: Db, callId: string): Promise<{ activity: Activity; contact: Contact } | null> {
+export async function findLoggedCall(
+  db: Db,
+  callId: string,
+): Promise<{ activity: Activity; contact: Contact } | null> {
   const activity = await db.select().from(activities).where(eq(activities.id, callId)).get();
   const contact = activity?.contactId ? await findContact(db, activity.contactId) : null;
   return activity && contact ? { activity, contact } : null;

@@ -9,8 +9,13 @@ import { commitAction } from './sync/action';
 
 export function updateCallingHours(context: ServiceContext, hours: CallingHours): Promise<void> {
   return commitAction(context, (action) => {
-    const changedFields = action.updateRecord(organizationEntity, action.account.organization, hours);
-    if (changedFields.length > 0) action.logActivity({ type: 'edit', meta: { event: 'callingHoursChanged' } });
+    const changedFields = action.updateRecord(
+      organizationEntity,
+      action.account.organization,
+      hours,
+    );
+    if (changedFields.length > 0)
+      action.logActivity({ type: 'edit', meta: { event: 'callingHoursChanged' } });
   });
 }
 

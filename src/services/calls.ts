@@ -45,7 +45,11 @@ export function getDurationSeconds({ startedAt, returnedAt }: PendingCall): numb
 }
 
 /** Stores the pending call, hands it to the dialer and resolves when the hand-off ends. */
-export async function placeCall(context: ServiceContext, dialer: DialerGateway, request: CallRequest): Promise<HandOffResult> {
+export async function placeCall(
+  context: ServiceContext,
+  dialer: DialerGateway,
+  request: CallRequest,
+): Promise<HandOffResult> {
   const call = await createPendingCall(context, request);
   const result = await dialer.placeCall(call.phone).catch(async () => {
     await discardPendingCall(context, call.id);
@@ -57,7 +61,10 @@ export async function placeCall(context: ServiceContext, dialer: DialerGateway, 
 }
 
 /** Checks that the contact may be called, and stores the call without dialing it. */
-export async function createPendingCall(context: ServiceContext, request: CallRequest): Promise<PendingCall> {
+export async function createPendingCall(
+  context: ServiceContext,
+  request: CallRequest,
+): Promise<PendingCall> {
   const storedCall = await commitAction(context, async (action) => {
     await requireCompleteDncList(action.db);
     const contact = await getContact(action.db, request.contactId);
@@ -67,12 +74,16 @@ export async function createPendingCall(context: ServiceContext, request: CallRe
       return null;
     }
     const previousCall = await findPendingCall(action.db);
-    if (previousCall) throw new AppError('call_pending', `callId=${previousCall.id} has no outcome`);
+    if (previousCall)
+      throw new AppError('call_pending', `callId=${previousCall.id} has no outcome`);
     const call = { ...buildCallFields(action, contact, request), id: context.createId() };
     if (request.campaignId) {
       await prepareCampaign(action, request.campaignId, contact);
       if (call.isOutsideHours && !request.isAllowedOutsideHours) {
-        throw new AppError('outside_calling_hours', `contactId=${contact.id} is outside calling hours`);
+        throw new AppError(
+          'outside_calling_hours',
+          `contactId=${contact.id} is outside calling hours`,
+        );
       }
     }
     await action.db.insert(pendingCalls).values(call);
@@ -82,7 +93,10 @@ export async function createPendingCall(context: ServiceContext, request: CallRe
   return storedCall;
 }
 
-export async function discardPendingCall({ database }: ServiceContext, callId: string): Promise<void> {
+export async function discardPendingCall(
+  { database }: ServiceContext,
+  callId: string,
+): Promise<void> {
   await database.runTransaction((db) => db.delete(pendingCalls).where(eq(pendingCalls.id, callId)));
 }
 
@@ -93,7 +107,11 @@ function saveReturnTime({ database }: ServiceContext, callId: string): Promise<v
   });
 }
 
-function buildCallFields({ account: { organization }, now }: Action, contact: Contact, request: CallRequest): Omit<PendingCall, 'id'> {
+function buildCallFields(
+  { account: { organization }, now }: Action,
+  contact: Contact,
+  request: CallRequest,
+): Omit<PendingCall, 'id'> {
   const callablePhones = contact.phones.filter(isCallable);
   const phone = callablePhones.find((candidate) => !request.phone || candidate === request.phone);
   if (!phone) throw new AppError('not_callable', `contactId=${contact.id} has no callable number`);
@@ -109,14 +127,24 @@ function buildCallFields({ account: { organization }, now }: Action, contact: Co
 }
 
 /** Checks status and ownership, and stores the cursor past any contacts that were excluded. */
-async function prepareCampaign(action: Action, campaignId: string, contact: Contact): Promise<void> {
+async function prepareCampaign(
+  action: Action,
+  campaignId: string,
+  contact: Contact,
+): Promise<void> {
   const campaign = await getCampaign(action.db, campaignId);
   const memberId = action.account.member.id;
   if (campaign.status === 'draft' || campaign.status === 'paused') {
-    throw new AppError('campaign_inactive', `campaignId=${campaignId} has status=${campaign.status}`);
+    throw new AppError(
+      'campaign_inactive',
+      `campaignId=${campaignId} has status=${campaign.status}`,
+    );
   }
   if (campaign.ownerId !== memberId || contact.ownerId !== memberId) {
-    throw new AppError('assigned_to_teammate', `memberId=${memberId} does not own campaignId=${campaignId} and contactId=${contact.id}`);
+    throw new AppError(
+      'assigned_to_teammate',
+      `memberId=${memberId} does not own campaignId=${campaignId} and contactId=${contact.id}`,
+    );
   }
   await applyDialerEvent(action, campaign, { type: 'skip', contactIds: [] });
 }

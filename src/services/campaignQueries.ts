@@ -1,4 +1,18 @@
-import { and, count, countDistinct, desc, eq, inArray, isNotNull, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { matchAny } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -10,7 +24,10 @@ import { AppError } from '@/domain/errors';
 import { IS_CONTACT_BLOCKED } from './dnc';
 
 /** A campaign without its queue, which can hold thousands of ids. */
-export interface CampaignOverview extends Pick<Campaign, 'id' | 'ownerId' | 'name' | 'mode' | 'status' | 'cursor'> {
+export interface CampaignOverview extends Pick<
+  Campaign,
+  'id' | 'ownerId' | 'name' | 'mode' | 'status' | 'cursor'
+> {
   queueLength: number;
 }
 
@@ -44,7 +61,11 @@ export async function getCampaign(db: Db, campaignId: string): Promise<Campaign>
   return campaign;
 }
 
-export function listCampaigns(db: Db, filter: CampaignFilter, limit: number): Promise<CampaignOverview[]> {
+export function listCampaigns(
+  db: Db,
+  filter: CampaignFilter,
+  limit: number,
+): Promise<CampaignOverview[]> {
   const { id, ownerId, name, mode, status, cursor, queue } = campaigns;
   const queueLength = sql<number>`json_array_length(${queue})`;
   return db

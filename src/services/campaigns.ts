@@ -18,7 +18,10 @@ export interface CampaignInput {
 export type StartRequest = CampaignInput & { isForTeam?: boolean };
 
 /** Creates a draft, or edits the details of an existing campaign. */
-export function saveCampaign(context: ServiceContext, { campaignId, details }: CampaignInput): Promise<string> {
+export function saveCampaign(
+  context: ServiceContext,
+  { campaignId, details }: CampaignInput,
+): Promise<string> {
   return commitAction(context, async (action) => {
     const campaign = campaignId ? await getCampaign(action.db, campaignId) : null;
     const id = writeCampaign(action, campaign, details);
@@ -43,7 +46,8 @@ export function startCampaign(
     const allPlans = await planQueues(action.db, { ...details, ownerId, isForTeam });
     const plans = allPlans.filter((plan) => plan.queue.length > 0);
     if (plans.length === 0) throw new AppError('queue_empty', 'Every planned queue has length=0');
-    if (draft && !plans.some((plan) => plan.ownerId === ownerId)) action.deleteRecord(campaignEntity, draft);
+    if (draft && !plans.some((plan) => plan.ownerId === ownerId))
+      action.deleteRecord(campaignEntity, draft);
     return plans.map((plan) => {
       const { status } = reduceDialer(
         { mode: details.mode, status: 'draft', queue: [], cursor: 0 },
@@ -63,7 +67,9 @@ export function setCampaignPaused(
 ): Promise<void> {
   return commitAction(context, async (action) => {
     const campaign = await getCampaign(action.db, campaignId);
-    const { status } = await applyDialerEvent(action, campaign, { type: isPaused ? 'pause' : 'resume' });
+    const { status } = await applyDialerEvent(action, campaign, {
+      type: isPaused ? 'pause' : 'resume',
+    });
     if (status === campaign.status) return;
     logCampaignActivity(action, campaign, isPaused ? 'campaignPaused' : 'campaignResumed');
   });
@@ -78,7 +84,11 @@ export function deleteCampaign(context: ServiceContext, campaignId: string): Pro
 }
 
 /** Reduces `event`, skips the contacts that can no longer be called, and stores the result. */
-export async function applyDialerEvent(action: Action, campaign: Campaign, event: DialerEvent): Promise<DialerState> {
+export async function applyDialerEvent(
+  action: Action,
+  campaign: Campaign,
+  event: DialerEvent,
+): Promise<DialerState> {
   const reducedState = reduceDialer(campaign, event);
   const contactIds = await listLeadingExcludedIds(action.db, { ...campaign, ...reducedState });
   const state = reduceDialer(reducedState, { type: 'skip', contactIds });
@@ -96,7 +106,11 @@ export function logCampaignActivity(
   action.logActivity({ type, campaignId: campaign.id, meta: { event, label: campaign.name } });
 }
 
-function writeCampaign(action: Action, campaign: Campaign | null, fields: CampaignDetails & OpPayload<'campaign'>): string {
+function writeCampaign(
+  action: Action,
+  campaign: Campaign | null,
+  fields: CampaignDetails & OpPayload<'campaign'>,
+): string {
   if (!campaign) {
     const defaults = { ownerId: action.account.member.id, createdAt: action.now };
     return action.createRecord(campaignEntity, { ...defaults, ...fields });

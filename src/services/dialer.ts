@@ -73,13 +73,23 @@ function listHistory(db: Db, contactId: string): Promise<Activity[]> {
   return db
     .select()
     .from(activities)
-    .where(and(eq(activities.contactId, contactId), inArray(activities.type, ['call', 'note', ...MESSAGE_TYPES])))
+    .where(
+      and(
+        eq(activities.contactId, contactId),
+        inArray(activities.type, ['call', 'note', ...MESSAGE_TYPES]),
+      ),
+    )
     .orderBy(desc(activities.at))
     .limit(HISTORY_LENGTH);
 }
 
 async function findLastCall(db: Db, campaign: Campaign): Promise<LastCall | null> {
-  const [call] = await db.select().from(activities).where(buildCampaignCallFilter(campaign.id)).orderBy(desc(activities.at)).limit(1);
+  const [call] = await db
+    .select()
+    .from(activities)
+    .where(buildCampaignCallFilter(campaign.id))
+    .orderBy(desc(activities.at))
+    .limit(1);
   const contact = call?.contactId ? await findContact(db, call.contactId) : null;
   if (!call?.outcome || !contact) return null;
   const { id, outcome, at, meta } = call;
@@ -96,6 +106,10 @@ async function findLastCall(db: Db, campaign: Campaign): Promise<LastCall | null
 }
 
 async function hasMessageSince(db: Db, contactId: string, since: string): Promise<boolean> {
-  const filter = and(eq(activities.contactId, contactId), gte(activities.at, since), inArray(activities.type, MESSAGE_TYPES));
+  const filter = and(
+    eq(activities.contactId, contactId),
+    gte(activities.at, since),
+    inArray(activities.type, MESSAGE_TYPES),
+  );
   return (await db.$count(activities, filter)) > 0;
 }

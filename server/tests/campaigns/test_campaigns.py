@@ -15,7 +15,9 @@ def build_create_op(owner, **payload):
 
 
 def test_campaign_started_by_manager_reaches_only_its_owner(client, manager, rep, other_rep):
-    op = build_create_op(rep, status="active", queue=[str(uuid4())], exclusionCounts={"not_callable": 2})
+    op = build_create_op(
+        rep, status="active", queue=[str(uuid4())], exclusionCounts={"not_callable": 2}
+    )
 
     push_ops(client, manager, [op])
 

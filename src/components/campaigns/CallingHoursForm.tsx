@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildCallingHours, buildCallingHoursFormValues, callingHoursFormSchema } from '@/domain/callingHours';
+import {
+  buildCallingHours,
+  buildCallingHoursFormValues,
+  callingHoursFormSchema,
+} from '@/domain/callingHours';
 import { useAction } from '@/hooks/useAction';
 import { useAccount } from '@/hooks/useSession';
 import { updateCallingHours } from '@/services/callingHours';
@@ -18,8 +22,14 @@ export function CallingHoursForm(): ReactNode {
     resolver: zodResolver(callingHoursFormSchema),
     defaultValues: buildCallingHoursFormValues(useAccount().organization),
   });
-  const { value: isAnyTime, onChange: setIsAnyTime } = useController({ control, name: 'isAnyTime' }).field;
-  const save = useAction(updateCallingHours, { successMessage: t('callingHours.saved'), onSuccess: router.back });
+  const { value: isAnyTime, onChange: setIsAnyTime } = useController({
+    control,
+    name: 'isAnyTime',
+  }).field;
+  const save = useAction(updateCallingHours, {
+    successMessage: t('callingHours.saved'),
+    onSuccess: router.back,
+  });
   return (
     <FormScreen
       title={t('settings.callingHours')}
@@ -28,10 +38,19 @@ export function CallingHoursForm(): ReactNode {
       onSave={handleSubmit((values) => save.run(buildCallingHours(values)))}
     >
       <Card gap={16}>
-        <SwitchRow label={t('callingHours.allowAnyTime')} value={isAnyTime} onChange={setIsAnyTime} />
+        <SwitchRow
+          label={t('callingHours.allowAnyTime')}
+          value={isAnyTime}
+          onChange={setIsAnyTime}
+        />
         {!isAnyTime && (
           <>
-            <DateTimeField control={control} name="start" mode="time" label={t('callingHours.start')} />
+            <DateTimeField
+              control={control}
+              name="start"
+              mode="time"
+              label={t('callingHours.start')}
+            />
             <DateTimeField control={control} name="end" mode="time" label={t('callingHours.end')} />
           </>
         )}

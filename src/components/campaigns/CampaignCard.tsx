@@ -24,10 +24,16 @@ export function CampaignCard({ campaign, hasStatus }: CampaignCardProps): ReactN
   const owner = useMembers().find((member) => member.id === ownerId);
   const isDraft = status === 'draft';
   const progress = t('campaigns.doneCount', { doneCount: cursor, totalCount: queueLength });
-  const details = [!isOwner && owner && getMemberName(owner), t(`dialModes.${mode}`), !isDraft && progress];
+  const details = [
+    !isOwner && owner && getMemberName(owner),
+    t(`dialModes.${mode}`),
+    !isDraft && progress,
+  ];
   return (
     <Card gap={14}>
-      <Touchable onPress={() => router.push(isDraft ? `/campaigns/${id}/edit` : `/campaigns/${id}`)}>
+      <Touchable
+        onPress={() => router.push(isDraft ? `/campaigns/${id}/edit` : `/campaigns/${id}`)}
+      >
         <Row gap={12}>
           <IconTile {...MODE_TILES[mode]} size={44} />
           <Column fill>
@@ -35,7 +41,9 @@ export function CampaignCard({ campaign, hasStatus }: CampaignCardProps): ReactN
               <Text weight="semibold" numberOfLines={2} fill>
                 {name}
               </Text>
-              {hasStatus && <Pill label={t(`campaignStatuses.${status}`)} hue={STATUS_HUES[status]} />}
+              {hasStatus && (
+                <Pill label={t(`campaignStatuses.${status}`)} hue={STATUS_HUES[status]} />
+              )}
             </Row>
             <Text variant="secondary" color="textSecondary">
               {details.filter(Boolean).join(' · ')}

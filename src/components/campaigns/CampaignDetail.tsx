@@ -11,7 +11,18 @@ import { useAccount } from '@/hooks/useSession';
 import { usePullToRefresh } from '@/hooks/useSync';
 import { setCampaignPaused } from '@/services/campaigns';
 
-import { Button, Card, Header, HeaderButton, HeaderPill, ProgressBar, Row, Screen, ScreenScroll, Section } from '../common';
+import {
+  Button,
+  Card,
+  Header,
+  HeaderButton,
+  HeaderPill,
+  ProgressBar,
+  Row,
+  Screen,
+  ScreenScroll,
+  Section,
+} from '../common';
 import { MODE_TILES } from './appearance';
 import { CampaignResults } from './CampaignResults';
 import { CountRow } from './CountRow';
@@ -25,7 +36,13 @@ export function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode 
   const refresh = usePullToRefresh();
   const isOwner = ownerId === useAccount().member.id;
   const owner = useMembers().find((member) => member.id === ownerId);
-  const editButton = <HeaderButton icon="create-outline" label={t('campaigns.edit')} onPress={() => router.push(`/campaigns/${id}/edit`)} />;
+  const editButton = (
+    <HeaderButton
+      icon="create-outline"
+      label={t('campaigns.edit')}
+      onPress={() => router.push(`/campaigns/${id}/edit`)}
+    />
+  );
   const header = (
     <Header title={name} actions={editButton}>
       <Row gap={4} wrap>
@@ -37,13 +54,20 @@ export function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode 
     </Header>
   );
   return (
-    <Screen header={header} footer={isInProgress(status) && <StatusButtons campaign={campaign} isOwner={isOwner} />}>
+    <Screen
+      header={header}
+      footer={isInProgress(status) && <StatusButtons campaign={campaign} isOwner={isOwner} />}
+    >
       <ScreenScroll refresh={refresh}>
         <CampaignResults campaign={campaign} />
         <Section title={t('campaigns.queue')}>
           <Card>
             <CountRow label={t('campaigns.doneLabel')} count={cursor} hue="green" />
-            <CountRow label={t('campaigns.remainingLabel')} count={queue.length - cursor} hue="blue" />
+            <CountRow
+              label={t('campaigns.remainingLabel')}
+              count={queue.length - cursor}
+              hue="blue"
+            />
             <ExclusionRows counts={campaign.exclusionCounts} />
           </Card>
         </Section>

@@ -5,7 +5,13 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Campaign } from '@/db/schema';
-import { buildCampaignFormValues, type CampaignDetails, campaignFormSchema, type CampaignFormValues, parseAudience } from '@/domain/campaignForm';
+import {
+  buildCampaignFormValues,
+  type CampaignDetails,
+  campaignFormSchema,
+  type CampaignFormValues,
+  parseAudience,
+} from '@/domain/campaignForm';
 import { DIAL_MODES } from '@/domain/campaigns';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/validation';
 import { useAction } from '@/hooks/useAction';
@@ -43,13 +49,24 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
   const audienceName = audienceOptions.find((option) => option.value === audience)?.label;
   const isDraft = !campaign || campaign.status === 'draft';
   const ownerId = campaign?.ownerId ?? member.id;
-  const plansQuery = useQueuePlans(isDraft && audience ? { ...parseAudience(audience, sourceCampaignId), mode, ownerId, isForTeam } : null);
-  const save = useAction(saveCampaign, { successMessage: t('campaigns.saved'), onSuccess: router.back });
+  const plansQuery = useQueuePlans(
+    isDraft && audience
+      ? { ...parseAudience(audience, sourceCampaignId), mode, ownerId, isForTeam }
+      : null,
+  );
+  const save = useAction(saveCampaign, {
+    successMessage: t('campaigns.saved'),
+    onSuccess: router.back,
+  });
   const start = useStartCampaign(ownerId);
 
   function buildInput({ audience: audienceValue, ...values }: CampaignFormValues): CampaignInput {
-    const name = values.name || audienceName?.slice(0, MAX_SHORT_TEXT_LENGTH) || t('entities.campaign');
-    return { campaignId: campaign?.id, details: { ...values, ...parseAudience(audienceValue, sourceCampaignId), name } };
+    const name =
+      values.name || audienceName?.slice(0, MAX_SHORT_TEXT_LENGTH) || t('entities.campaign');
+    return {
+      campaignId: campaign?.id,
+      details: { ...values, ...parseAudience(audienceValue, sourceCampaignId), name },
+    };
   }
 
   const submitSave = handleSubmit((values) => save.run(buildInput(values)));
@@ -61,15 +78,43 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
       saveLabel={isDraft ? startLabel : undefined}
       isDirty={formState.isDirty}
       isSaving={save.isPending || start.isPending}
-      footerContent={isDraft && <Button variant="link" label={t('campaigns.saveDraft')} isDisabled={isReadOnly} onPress={submitSave} />}
+      footerContent={
+        isDraft && (
+          <Button
+            variant="link"
+            label={t('campaigns.saveDraft')}
+            isDisabled={isReadOnly}
+            onPress={submitSave}
+          />
+        )
+      }
       onSave={isDraft ? submitStart : submitSave}
     >
       <FormSection title={t(isDraft ? 'campaigns.audienceSection' : 'contacts.details')}>
-        <TextField control={control} name="name" label={t('campaigns.name')} placeholder={audienceName} />
+        <TextField
+          control={control}
+          name="name"
+          label={t('campaigns.name')}
+          placeholder={audienceName}
+        />
         {isDraft && (
           <>
-            <SelectField control={control} name="audience" label={t('entities.contactList')} icon="list-outline" placeholder={t('contacts.chooseList')} options={audienceOptions} />
-            {isManager && (hasTeam || isForTeam) && <SwitchRow label={t('campaigns.wholeTeam')} hint={t('campaigns.wholeTeamHint')} value={isForTeam} onChange={setIsForTeam} />}
+            <SelectField
+              control={control}
+              name="audience"
+              label={t('entities.contactList')}
+              icon="list-outline"
+              placeholder={t('contacts.chooseList')}
+              options={audienceOptions}
+            />
+            {isManager && (hasTeam || isForTeam) && (
+              <SwitchRow
+                label={t('campaigns.wholeTeam')}
+                hint={t('campaigns.wholeTeamHint')}
+                value={isForTeam}
+                onChange={setIsForTeam}
+              />
+            )}
             {audience !== '' && <QueuePreview query={plansQuery} isForTeam={isForTeam} />}
           </>
         )}
@@ -77,7 +122,11 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
       <Section title={t('campaigns.mode')}>
         <RowGroup>
           <OptionList
-            options={DIAL_MODES.map((value) => ({ value, label: t(`dialModes.${value}`), detail: t(`dialModeDescriptions.${value}`) }))}
+            options={DIAL_MODES.map((value) => ({
+              value,
+              label: t(`dialModes.${value}`),
+              detail: t(`dialModeDescriptions.${value}`),
+            }))}
             value={mode}
             onChange={setMode}
           />

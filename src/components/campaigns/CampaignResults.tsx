@@ -12,14 +12,27 @@ import { type CampaignSummary, getCampaignSummary } from '@/services/campaignQue
 import { OUTCOME_HUES } from '@/theme/hues';
 import { useTheme } from '@/theme/useTheme';
 
-import { Card, ListRow, Notice, QueryView, Row, RowGroup, Section, SkeletonRows, StatTile, Text } from '../common';
+import {
+  Card,
+  ListRow,
+  Notice,
+  QueryView,
+  Row,
+  RowGroup,
+  Section,
+  SkeletonRows,
+  StatTile,
+  Text,
+} from '../common';
 import { CountRow } from './CountRow';
 
 const SYNC_WINDOW_DAYS = 90;
 
 export function CampaignResults({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation();
-  const query = useLocalQuery(['campaignSummary', campaign.id], (db) => getCampaignSummary(db, campaign.id));
+  const query = useLocalQuery(['campaignSummary', campaign.id], (db) =>
+    getCampaignSummary(db, campaign.id),
+  );
   const isCompleted = campaign.status === 'completed';
   const ageDays = differenceInDays(new Date(), campaign.startedAt ?? campaign.createdAt);
   return (
@@ -27,7 +40,12 @@ export function CampaignResults({ campaign }: { campaign: Campaign }): ReactNode
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {(summary) => (
           <>
-            {ageDays >= SYNC_WINDOW_DAYS && <Notice tone="info" message={t('campaigns.partialResults', { days: SYNC_WINDOW_DAYS })} />}
+            {ageDays >= SYNC_WINDOW_DAYS && (
+              <Notice
+                tone="info"
+                message={t('campaigns.partialResults', { days: SYNC_WINDOW_DAYS })}
+              />
+            )}
             <SummaryTiles summary={summary} />
             <OutcomeBreakdown summary={summary} />
             {isCompleted && summary.unreachedCount > 0 && (
@@ -55,8 +73,14 @@ function SummaryTiles({ summary }: { summary: CampaignSummary }): ReactNode {
   return (
     <Row gap={8} wrap align="stretch">
       <StatTile label={t('home.calls')} value={formatNumber(summary.callCount)} />
-      <StatTile label={t('campaigns.connectRate')} value={summary.connectRate === null ? '—' : formatPercent(summary.connectRate)} />
-      <StatTile label={t('campaigns.timeSpent')} value={t(duration.hours > 0 ? 'campaigns.hoursAndMinutes' : 'campaigns.minutes', duration)} />
+      <StatTile
+        label={t('campaigns.connectRate')}
+        value={summary.connectRate === null ? '—' : formatPercent(summary.connectRate)}
+      />
+      <StatTile
+        label={t('campaigns.timeSpent')}
+        value={t(duration.hours > 0 ? 'campaigns.hoursAndMinutes' : 'campaigns.minutes', duration)}
+      />
     </Row>
   );
 }
@@ -74,7 +98,10 @@ function OutcomeBreakdown({ summary }: { summary: CampaignSummary }): ReactNode 
       {rows.length > 0 ? (
         <Row gap={2} style={{ borderRadius: 5, overflow: 'hidden' }}>
           {rows.map(({ label, count, hue }) => (
-            <View key={label} style={{ flex: count, height: 10, backgroundColor: hues[hue].fill }} />
+            <View
+              key={label}
+              style={{ flex: count, height: 10, backgroundColor: hues[hue].fill }}
+            />
           ))}
         </Row>
       ) : (

@@ -5,7 +5,15 @@ import type { Hue } from '@/theme/tokens';
 
 import { Dot, Row, Text } from '../common';
 
-export function CountRow({ label, count, hue }: { label: string; count: number; hue: Hue }): ReactNode {
+export function CountRow({
+  label,
+  count,
+  hue,
+}: {
+  label: string;
+  count: number;
+  hue: Hue;
+}): ReactNode {
   const formattedCount = useFormat().formatNumber(count);
   return (
     <Row gap={12} accessible aria-label={`${label}: ${formattedCount}`}>

@@ -14,10 +14,18 @@ export function DeleteCampaignButton({ campaign }: { campaign: Campaign }): Reac
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
   const dialog = useDisclosure();
-  const removeCampaign = useAction(deleteCampaign, { successMessage: t('activityEvents.campaignDeleted'), onSuccess: router.back });
+  const removeCampaign = useAction(deleteCampaign, {
+    successMessage: t('activityEvents.campaignDeleted'),
+    onSuccess: router.back,
+  });
   return (
     <>
-      <Button variant="dangerLink" label={t('campaigns.delete')} isDisabled={isReadOnly} onPress={dialog.open} />
+      <Button
+        variant="dangerLink"
+        label={t('campaigns.delete')}
+        isDisabled={isReadOnly}
+        onPress={dialog.open}
+      />
       <ConfirmDialog
         isOpen={dialog.isOpen}
         title={t('contacts.deleteTitle', { name: campaign.name })}

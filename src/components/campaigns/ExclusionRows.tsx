@@ -18,7 +18,12 @@ export function ExclusionRows({ counts }: { counts: ExclusionCounts }): ReactNod
           {t('campaigns.excluded')}
         </Text>
         {reasons.map((reason) => (
-          <CountRow key={reason} label={t(`campaignExclusions.${reason}`)} count={counts[reason] ?? 0} hue={reason === 'dnc' ? 'red' : 'slate'} />
+          <CountRow
+            key={reason}
+            label={t(`campaignExclusions.${reason}`)}
+            count={counts[reason] ?? 0}
+            hue={reason === 'dnc' ? 'red' : 'slate'}
+          />
         ))}
       </Column>
     </>

@@ -25,18 +25,33 @@ export function QueuePreview({ query, isForTeam }: QueuePreviewProps): ReactNode
   if (!plans) return <SkeletonBlock width="60%" height={21} />;
   const count = countQueuedContacts(plans);
   const exclusionCounts = sumExclusionCounts(plans);
-  const emptyReason = Object.values(exclusionCounts).some(Boolean) ? 'allExcluded' : 'emptyAudience';
+  const emptyReason = Object.values(exclusionCounts).some(Boolean)
+    ? 'allExcluded'
+    : 'emptyAudience';
   return (
     <>
       {count > 0 ? (
         <Text weight="semibold">{t('campaigns.queueCount', { count })}</Text>
       ) : (
-        <Notice tone="warning" title={t('campaigns.nobodyToCall')} message={t(`campaigns.${emptyReason}`)} />
+        <Notice
+          tone="warning"
+          title={t('campaigns.nobodyToCall')}
+          message={t(`campaigns.${emptyReason}`)}
+        />
       )}
       {isForTeam &&
         members.map((member) => {
           const plan = plans.find(({ ownerId }) => ownerId === member.id);
-          return plan && <CountRow key={member.id} label={getMemberName(member)} count={plan.queue.length} hue="blue" />;
+          return (
+            plan && (
+              <CountRow
+                key={member.id}
+                label={getMemberName(member)}
+                count={plan.queue.length}
+                hue="blue"
+              />
+            )
+          );
         })}
       <ExclusionRows counts={exclusionCounts} />
     </>

@@ -7,8 +7,14 @@ import { useAction } from '@/hooks/useAction';
 import { useAccount } from '@/hooks/useSession';
 import { setCampaignPaused } from '@/services/campaigns';
 
+import { Button } from '../common';
+
 /** Resumes the campaign if it is paused, and opens its dialer. */
-export function ResumeButton({ campaign }: { campaign: Pick<Campaign, 'id' | 'cursor'> }): ReactNode {
+export function ResumeButton({
+  campaign,
+}: {
+  campaign: Pick<Campaign, 'id' | 'cursor'>;
+}): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
   const resume = useAction(setCampaignPaused, {

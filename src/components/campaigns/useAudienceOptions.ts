@@ -11,8 +11,14 @@ export function useAudienceOptions(sourceCampaignId: string | null): Option<stri
   const lists = useContactLists().data ?? [];
   const sourceName = useCampaign(sourceCampaignId).data?.name;
   return [
-    ...(sourceName ? [{ value: UNREACHED_AUDIENCE, label: t('campaigns.unreached', { name: sourceName }) }] : []),
-    ...lists.map(({ id, name, contactCount }) => ({ value: id, label: name, detail: t('contacts.count', { count: contactCount }) })),
+    ...(sourceName
+      ? [{ value: UNREACHED_AUDIENCE, label: t('campaigns.unreached', { name: sourceName }) }]
+      : []),
+    ...lists.map(({ id, name, contactCount }) => ({
+      value: id,
+      label: name,
+      detail: t('contacts.count', { count: contactCount }),
+    })),
     { value: ALL_CONTACTS_AUDIENCE, label: t('contacts.allContacts') },
   ];
 }

@@ -35,8 +35,18 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
 
   if (pendingCall) {
     return (
-      <ControlRow secondary={{ label: t('dialer.notPlacedShort'), onPress: () => discardCall.run(pendingCall.id) }}>
-        <Button label={t('dialer.logOutcome')} icon="create-outline" fill onPress={showOutcomeSheet} />
+      <ControlRow
+        secondary={{
+          label: t('dialer.notPlacedShort'),
+          onPress: () => discardCall.run(pendingCall.id),
+        }}
+      >
+        <Button
+          label={t('dialer.logOutcome')}
+          icon="create-outline"
+          fill
+          onPress={showOutcomeSheet}
+        />
       </ControlRow>
     );
   }
@@ -44,7 +54,13 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
   if (campaign.status === 'paused') {
     return (
       <ControlRow>
-        <Button label={t('campaigns.resume')} icon="play" fill isDisabled={isReadOnly} onPress={() => changeStatus(false)} />
+        <Button
+          label={t('campaigns.resume')}
+          icon="play"
+          fill
+          isDisabled={isReadOnly}
+          onPress={() => changeStatus(false)}
+        />
       </ControlRow>
     );
   }
@@ -57,14 +73,39 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
   }
   return (
     <ControlRow>
-      <IconButton icon="pause" hue="slate" label={t('campaigns.pause')} isDisabled={isReadOnly} style={styles.pause} onPress={() => changeStatus(true)} />
-      <Button variant="outline" label={t('dialer.skip')} isDisabled={isReadOnly} onPress={() => skip.run({ campaignId, contactId: contact.id })} />
-      <Button variant="call" label={t('contacts.call')} icon="call" fill isDisabled={isReadOnly} onPress={onCall} />
+      <IconButton
+        icon="pause"
+        hue="slate"
+        label={t('campaigns.pause')}
+        isDisabled={isReadOnly}
+        style={styles.pause}
+        onPress={() => changeStatus(true)}
+      />
+      <Button
+        variant="outline"
+        label={t('dialer.skip')}
+        isDisabled={isReadOnly}
+        onPress={() => skip.run({ campaignId, contactId: contact.id })}
+      />
+      <Button
+        variant="call"
+        label={t('contacts.call')}
+        icon="call"
+        fill
+        isDisabled={isReadOnly}
+        onPress={onCall}
+      />
     </ControlRow>
   );
 }
 
-function ControlRow({ secondary, children }: { secondary?: { label: string; onPress(): void }; children: ReactNode }): ReactNode {
+function ControlRow({
+  secondary,
+  children,
+}: {
+  secondary?: { label: string; onPress(): void };
+  children: ReactNode;
+}): ReactNode {
   return (
     <Row gap={8} align="stretch" style={styles.row}>
       {secondary && (

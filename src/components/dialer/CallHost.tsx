@@ -37,7 +37,10 @@ function PendingCallBar({ contactName }: { contactName: string }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Touchable onPress={showOutcomeSheet} style={{ backgroundColor: colors.callFill, paddingBottom: insets.bottom }}>
+    <Touchable
+      onPress={showOutcomeSheet}
+      style={{ backgroundColor: colors.callFill, paddingBottom: insets.bottom }}
+    >
       <Row gap={12} style={{ minHeight: 52, paddingHorizontal: GUTTER, paddingVertical: 4 }}>
         <Icon name="call" size={18} color="onFill" />
         <Text weight="semibold" color="onFill" numberOfLines={2} fill>

@@ -45,7 +45,12 @@ export function CallbackStep({ onSelect }: { onSelect(dueTime: Date): void }): R
         error={isCustomTimeValid ? undefined : t('validation.callbackInPast')}
         onChange={setCustomTime}
       />
-      <Button variant="outline" label={t('dialer.useCustomTime')} isDisabled={!isCustomTimeValid} onPress={() => onSelect(customTime)} />
+      <Button
+        variant="outline"
+        label={t('dialer.useCustomTime')}
+        isDisabled={!isCustomTimeValid}
+        onPress={() => onSelect(customTime)}
+      />
     </>
   );
 }

@@ -37,18 +37,26 @@ export function CallingHoursSheet(props: CallingHoursSheetProps): ReactNode {
 function HoursChoices({ campaign, onChoose, onClose }: CallingHoursSheetProps): ReactNode {
   const { t } = useTranslation();
   const { organization } = useAccount();
-  const query = useLocalQuery(['deferrableContacts', campaign.id], (db) => listDeferrableIds(db, campaign, organization));
+  const query = useLocalQuery(['deferrableContacts', campaign.id], (db) =>
+    listDeferrableIds(db, campaign, organization),
+  );
   return (
     <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
       {({ length: count }) => (
         <>
-          <Text color="textSecondary">{count > 0 ? t('callingHours.someOutside', { count }) : t('callingHours.allOutside')}</Text>
+          <Text color="textSecondary">
+            {count > 0 ? t('callingHours.someOutside', { count }) : t('callingHours.allOutside')}
+          </Text>
           {count > 0 ? (
             <Button label={t('callingHours.defer')} onPress={() => onChoose('defer')} />
           ) : (
             <Button label={t('callingHours.wait')} onPress={onClose} />
           )}
-          <Button variant="outline" label={t('callingHours.callAnyway')} onPress={() => onChoose('callAnyway')} />
+          <Button
+            variant="outline"
+            label={t('callingHours.callAnyway')}
+            onPress={() => onChoose('callAnyway')}
+          />
           <Text variant="secondary" color="textMuted" align="center">
             {t('callingHours.overrideHint')}
           </Text>

@@ -19,7 +19,10 @@ export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
           aria-label={label}
           accessibilityHint={detail}
           onPress={onPress}
-          style={[styles.button, { backgroundColor: hues[hue].tint, borderColor: hues[hue].border }]}
+          style={[
+            styles.button,
+            { backgroundColor: hues[hue].tint, borderColor: hues[hue].border },
+          ]}
         >
           <Icon name={icon} size={22} color={hue} />
           <Column fill>

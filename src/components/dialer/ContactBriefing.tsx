@@ -50,7 +50,17 @@ export function ContactBriefing({ contact, script, history }: ContactBriefingPro
   );
 }
 
-function TextCard({ title, icon, hue, children }: { title: string; icon: IconName; hue: Hue; children: ReactNode }): ReactNode {
+function TextCard({
+  title,
+  icon,
+  hue,
+  children,
+}: {
+  title: string;
+  icon: IconName;
+  hue: Hue;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Card gap={8}>
       <Row gap={8}>

@@ -15,7 +15,10 @@ export function CorrectionSheet({ callId }: { callId: string }): ReactNode {
   const { formatContactName } = useFormat();
   const { data: call } = useLocalQuery(['loggedCall', callId], (db) => findLoggedCall(db, callId));
   const closeSheet = (): void => setCorrectedCall(null);
-  const correctOutcome = useAction(correctCallOutcome, { successMessage: t('dialer.corrected'), onSuccess: closeSheet });
+  const correctOutcome = useAction(correctCallOutcome, {
+    successMessage: t('dialer.corrected'),
+    onSuccess: closeSheet,
+  });
   if (!call) return null;
   const { outcome, meta } = call.activity;
   return (

@@ -38,7 +38,8 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
   const [selectedPhone, setSelectedPhone] = useState('');
   const phones = contact?.phones.filter(isCallable) ?? [];
   const phoneIndex = Math.max(phones.indexOf(selectedPhone), 0);
-  const phone = pendingCall?.campaignId === campaignId ? pendingCall.phone : (phones[phoneIndex] ?? '');
+  const phone =
+    pendingCall?.campaignId === campaignId ? pendingCall.phone : (phones[phoneIndex] ?? '');
   useFocusEffect(cancelCountdownOnFocusChange);
 
   function openTemplateSheet(): void {
@@ -46,14 +47,22 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
     templateSheet.open();
   }
 
-  const header = <DialerHeader view={view}>{contact && <DialerContactCard contact={contact} phone={phone} />}</DialerHeader>;
+  const header = (
+    <DialerHeader view={view}>
+      {contact && <DialerContactCard contact={contact} phone={phone} />}
+    </DialerHeader>
+  );
   const footer = (
     <>
       {lastCall && (
         <LastCallPanel
           lastCall={lastCall}
-          onSend={({ id: templateId }) => sendTemplate.run({ templateId, contactId: lastCall.contact.id, campaignId })}
-          onRetry={(retryPhone) => campaignCall.placeCall({ contactId: lastCall.contact.id, phone: retryPhone })}
+          onSend={({ id: templateId }) =>
+            sendTemplate.run({ templateId, contactId: lastCall.contact.id, campaignId })
+          }
+          onRetry={(retryPhone) =>
+            campaignCall.placeCall({ contactId: lastCall.contact.id, phone: retryPhone })
+          }
         />
       )}
       <CallControls
@@ -76,13 +85,24 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
               onSendTemplate={openTemplateSheet}
               onNextNumber={() => setSelectedPhone(phones[phoneIndex + 1] ?? '')}
             />
-            <ContactBriefing contact={contact} script={campaign.callScript} history={view.history} />
+            <ContactBriefing
+              contact={contact}
+              script={campaign.callScript}
+              history={view.history}
+            />
           </>
         ) : (
           <EndOfQueue view={view} />
         )}
       </ScreenScroll>
-      {contact && <SendTemplateSheet contactId={contact.id} campaignId={campaignId} isOpen={templateSheet.isOpen} onClose={templateSheet.close} />}
+      {contact && (
+        <SendTemplateSheet
+          contactId={contact.id}
+          campaignId={campaignId}
+          isOpen={templateSheet.isOpen}
+          onClose={templateSheet.close}
+        />
+      )}
       <CallingHoursSheet
         campaign={campaign}
         isOpen={campaignCall.refusedRequest !== null}

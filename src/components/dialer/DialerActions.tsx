@@ -17,7 +17,13 @@ interface DialerActionsProps {
   onNextNumber(): void;
 }
 
-export function DialerActions({ view, contactId, hasOtherNumber, onSendTemplate, onNextNumber }: DialerActionsProps): ReactNode {
+export function DialerActions({
+  view,
+  contactId,
+  hasOtherNumber,
+  onSendTemplate,
+  onNextNumber,
+}: DialerActionsProps): ReactNode {
   const { t } = useTranslation();
   const createCall = useAction(createPendingCall);
 
@@ -39,7 +45,11 @@ export function DialerActions({ view, contactId, hasOtherNumber, onSendTemplate,
           onPress: onNextNumber,
         },
         { label: t('dialer.logCall'), icon: 'create-outline', onPress: openOutcomeSheet },
-        { label: t('contacts.details'), icon: 'person-outline', onPress: () => router.push(`/contacts/${contactId}`) },
+        {
+          label: t('contacts.details'),
+          icon: 'person-outline',
+          onPress: () => router.push(`/contacts/${contactId}`),
+        },
       ]}
     />
   );

@@ -15,7 +15,13 @@ const MIN_AVATAR_SCREEN_HEIGHT = 740;
 const SUNRISE_MINUTE = 6 * 60;
 const SUNSET_MINUTE = 19 * 60;
 
-export function DialerContactCard({ contact, phone }: { contact: Contact; phone: string }): ReactNode {
+export function DialerContactCard({
+  contact,
+  phone,
+}: {
+  contact: Contact;
+  phone: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatContactName, formatPhone } = useFormat();
   const { height, fontScale } = useWindowDimensions();
@@ -25,7 +31,14 @@ export function DialerContactCard({ contact, phone }: { contact: Contact; phone:
     <Column align="center" gap={12} style={{ paddingVertical: isCompact ? 0 : 8 }}>
       {!isCompact && <Avatar recordId={contact.id} name={name} size={76} isSolid />}
       <Column gap={4} aria-live="polite" style={{ alignSelf: 'stretch' }}>
-        <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onHeader" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          color="onHeader"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {name}
         </Text>
         <Row justify="center">
@@ -57,7 +70,9 @@ function LocalTimePill({ timeZone: contactTimeZone }: { timeZone?: string }): Re
   return (
     <HeaderPill
       icon={minute >= SUNRISE_MINUTE && minute < SUNSET_MINUTE ? 'sunny-outline' : 'moon-outline'}
-      label={t(contactTimeZone ? 'dialer.theirTime' : 'dialer.companyTime', { time: formatTime(now, timeZone) })}
+      label={t(contactTimeZone ? 'dialer.theirTime' : 'dialer.companyTime', {
+        time: formatTime(now, timeZone),
+      })}
     />
   );
 }

@@ -7,7 +7,13 @@ import type { DialerView } from '@/services/dialer';
 
 import { Column, CountBadge, HeaderButton, HeaderSurface, ProgressBar, Row, Text } from '../common';
 
-export function DialerHeader({ view, children }: { view: DialerView; children?: ReactNode }): ReactNode {
+export function DialerHeader({
+  view,
+  children,
+}: {
+  view: DialerView;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { name, mode, queue } = view.campaign;
@@ -26,7 +32,12 @@ export function DialerHeader({ view, children }: { view: DialerView; children?: 
         </Column>
         <CountBadge label={`${formatNumber(position)}/${formatNumber(queue.length)}`} />
       </Row>
-      <ProgressBar label={t('campaigns.progress')} value={view.queueIndex} total={queue.length} isOnHeader />
+      <ProgressBar
+        label={t('campaigns.progress')}
+        value={view.queueIndex}
+        total={queue.length}
+        isOnHeader
+      />
       {children}
     </HeaderSurface>
   );

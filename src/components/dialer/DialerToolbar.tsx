@@ -21,5 +21,12 @@ export function DialerToolbar({ actions }: { actions: IconButtonProps[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 8 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+  },
 });

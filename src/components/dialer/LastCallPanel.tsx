@@ -23,7 +23,13 @@ export function LastCallPanel({ lastCall, onSend, onRetry }: LastCallPanelProps)
   const { outcome, contact, offeredTemplate, retryPhone } = lastCall;
   const choices: Choice[] = [];
   if (retryPhone) {
-    choices.push({ label: t('dialer.tryNextNumber'), detail: formatPhone(retryPhone), icon: 'call-outline', hue: 'green', onPress: () => onRetry(retryPhone) });
+    choices.push({
+      label: t('dialer.tryNextNumber'),
+      detail: formatPhone(retryPhone),
+      icon: 'call-outline',
+      hue: 'green',
+      onPress: () => onRetry(retryPhone),
+    });
   }
   if (offeredTemplate) {
     choices.push({

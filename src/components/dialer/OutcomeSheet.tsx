@@ -32,7 +32,9 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
   const { contactId, contactName: name } = props;
   const { t } = useTranslation();
   const [note, setNote] = useState(props.initialNote ?? '');
-  const [step, setStep] = useState<{ question: 'callback' | 'stage'; answers: Answers } | null>(null);
+  const [step, setStep] = useState<{ question: 'callback' | 'stage'; answers: Answers } | null>(
+    null,
+  );
 
   function submitAnswers(answers: Answers): void {
     Keyboard.dismiss();
@@ -48,7 +50,9 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
   }
 
   function submitStage(answers: Answers, stage: Stage, followUpTime: Date | null): void {
-    const task = followUpTime ? { title: t('dialer.followUpTask', { name }), dueAt: followUpTime.toISOString() } : answers.task;
+    const task = followUpTime
+      ? { title: t('dialer.followUpTask', { name }), dueAt: followUpTime.toISOString() }
+      : answers.task;
     submitAnswers({ ...answers, stage, task });
   }
 

@@ -8,7 +8,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { useGateways } from '@/hooks/useGateways';
 import { logCallOutcome } from '@/services/callOutcomes';
 import { discardPendingCall, getDurationSeconds, type PendingCallWithMode } from '@/services/calls';
-import { hideOutcomeSheet, setCorrectedCall, setCountdownCampaign, useCallStore } from '@/stores/call';
+import {
+  hideOutcomeSheet,
+  setCorrectedCall,
+  setCountdownCampaign,
+  useCallStore,
+} from '@/stores/call';
 
 import { Button } from '../common';
 import { OutcomeSheet } from './OutcomeSheet';
@@ -25,7 +30,10 @@ export function PendingCallSheet({ call }: { call: PendingCallWithMode }): React
       system.playSuccessHaptic();
       if (result.hasCountdown) setCountdownCampaign(call.campaignId);
       if (call.campaignId) return;
-      showToast('success', t('dialer.logged'), { label: t('dialer.change'), onPress: () => setCorrectedCall(call.id) });
+      showToast('success', t('dialer.logged'), {
+        label: t('dialer.change'),
+        onPress: () => setCorrectedCall(call.id),
+      });
     },
   });
   const durationSeconds = getDurationSeconds(call);
@@ -40,7 +48,11 @@ export function PendingCallSheet({ call }: { call: PendingCallWithMode }): React
       onSubmit={(result) => logOutcome.run({ ...result, callId: call.id })}
       onClose={hideOutcomeSheet}
     >
-      <Button variant="link" label={t('dialer.notPlaced')} onPress={() => discardCall.run(call.id)} />
+      <Button
+        variant="link"
+        label={t('dialer.notPlaced')}
+        onPress={() => discardCall.run(call.id)}
+      />
     </OutcomeSheet>
   );
 }

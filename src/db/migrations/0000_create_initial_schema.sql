@@ -47,7 +47,9 @@ CREATE TABLE `pendingCalls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`contactId` text NOT NULL,
 	`contactName` text NOT NULL,
+	`campaignId` text,
 	`phone` text NOT NULL,
+	`isOutsideHours` integer NOT NULL,
 	`startedAt` text NOT NULL,
 	`returnedAt` text
 );
@@ -67,6 +69,7 @@ CREATE TABLE `campaigns` (
 	`cursor` integer DEFAULT 0 NOT NULL,
 	`exclusionCounts` text DEFAULT '{}' NOT NULL,
 	`createdAt` text NOT NULL,
+	`startedAt` text,
 	`queue` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint

@@ -1,6 +1,15 @@
-import { buildCallingHours, buildCallingHoursFormValues, callingHoursFormSchema, isWithinCallingHours } from '../callingHours';
+import {
+  buildCallingHours,
+  buildCallingHoursFormValues,
+  callingHoursFormSchema,
+  isWithinCallingHours,
+} from '../callingHours';
 
-const ORGANIZATION = { timeZone: 'America/Chicago', callingStartMinute: 480, callingEndMinute: 1260 };
+const ORGANIZATION = {
+  timeZone: 'America/Chicago',
+  callingStartMinute: 480,
+  callingEndMinute: 1260,
+};
 
 test.each([
   ['2027-01-08T07:59-05:00', ['America/New_York'], false],
@@ -20,11 +29,14 @@ test.each([
   [480, 1260],
   [570, 1440],
   [0, 1440],
-])('minutes %i to %i survive a round trip through the form', (callingStartMinute, callingEndMinute) => {
-  const hours = { callingStartMinute, callingEndMinute };
+])(
+  'minutes %i to %i survive a round trip through the form',
+  (callingStartMinute, callingEndMinute) => {
+    const hours = { callingStartMinute, callingEndMinute };
 
-  expect(buildCallingHours(buildCallingHoursFormValues(hours))).toEqual(hours);
-});
+    expect(buildCallingHours(buildCallingHoursFormValues(hours))).toEqual(hours);
+  },
+);
 
 test('the form refuses an end before the start', () => {
   const values = buildCallingHoursFormValues({ callingStartMinute: 600, callingEndMinute: 540 });

@@ -1,5 +1,11 @@
 import { MAX_QUEUE_LENGTH } from '../campaigns';
-import { type DialerEvent, type DialerState, getOfferedTemplateId, getRetryPhone, reduceDialer } from '../dialer';
+import {
+  type DialerEvent,
+  type DialerState,
+  getOfferedTemplateId,
+  getRetryPhone,
+  reduceDialer,
+} from '../dialer';
 
 const LOG_FIRST_OUTCOME: DialerEvent = { type: 'logOutcome', contactId: 'a' };
 
@@ -25,7 +31,9 @@ test.each([
 test('a queue over the limit is refused', () => {
   const queue = Array.from({ length: MAX_QUEUE_LENGTH + 1 }, (_, index) => String(index));
 
-  expect(() => reduceDialer(buildState({ status: 'draft' }), { type: 'start', queue })).toThrow('queue.length=10001');
+  expect(() => reduceDialer(buildState({ status: 'draft' }), { type: 'start', queue })).toThrow(
+    'queue.length=10001',
+  );
 });
 
 test('a repeated outcome advances the cursor once', () => {
@@ -49,14 +57,22 @@ test.each([
 });
 
 test('Prospecting refuses an outcome without a stage', () => {
-  expect(() => reduceDialer(buildState({ mode: 'prospecting' }), LOG_FIRST_OUTCOME)).toThrow('requires a stage');
+  expect(() => reduceDialer(buildState({ mode: 'prospecting' }), LOG_FIRST_OUTCOME)).toThrow(
+    'requires a stage',
+  );
 });
 
-test.each([{ stage: 'prospect' }, { isOptOut: true }] as const)('Prospecting advances with %j', (fields) => {
-  const state = reduceDialer(buildState({ mode: 'prospecting' }), { ...LOG_FIRST_OUTCOME, ...fields });
+test.each([{ stage: 'prospect' }, { isOptOut: true }] as const)(
+  'Prospecting advances with %j',
+  (fields) => {
+    const state = reduceDialer(buildState({ mode: 'prospecting' }), {
+      ...LOG_FIRST_OUTCOME,
+      ...fields,
+    });
 
-  expect(state.cursor).toBe(1);
-});
+    expect(state.cursor).toBe(1);
+  },
+);
 
 test('deferring reorders only the contacts from the cursor on', () => {
   const state = reduceDialer(buildState({ cursor: 1 }), { type: 'defer', contactIds: ['a', 'b'] });

@@ -39,10 +39,14 @@ test('starting counts the excluded contacts by reason', async () => {
 });
 
 test('Prospecting queues only uncalled, no-answer and callback contacts', async () => {
-  const contact = [null, ...OUTCOMES].map((lastOutcome, index) => buildLead(index, { id: lastOutcome ?? 'uncalled', lastOutcome }));
+  const contact = [null, ...OUTCOMES].map((lastOutcome, index) =>
+    buildLead(index, { id: lastOutcome ?? 'uncalled', lastOutcome }),
+  );
   const { session, db } = await createSignedInDevice({ records: { contact } });
 
-  const [campaignId] = await startCampaign(session, { details: { ...DETAILS, mode: 'prospecting' } });
+  const [campaignId] = await startCampaign(session, {
+    details: { ...DETAILS, mode: 'prospecting' },
+  });
 
   expect(await getCampaign(db, campaignId!)).toMatchObject({
     queue: ['uncalled', 'no_answer', 'callback'],
@@ -51,7 +55,9 @@ test('Prospecting queues only uncalled, no-answer and callback contacts', async 
 });
 
 test('a team start replaces the draft with one campaign for each owner', async () => {
-  const contact = ['rep-1', 'rep-2', 'rep-1'].map((ownerId, index) => buildLead(index + 1, { ownerId }));
+  const contact = ['rep-1', 'rep-2', 'rep-1'].map((ownerId, index) =>
+    buildLead(index + 1, { ownerId }),
+  );
   const { session, db } = await createSignedInDevice({ records: { contact } });
   const campaignId = await saveCampaign(session, { details: DETAILS });
 
@@ -72,10 +78,17 @@ test('a follow-up campaign queues the contacts that were not reached', async () 
     buildLead(4, { lastOutcome: 'connected', lastCalledAt: '2019-01-01T09:00:00.000Z' }),
     buildLead(5, { lastOutcome: 'wrong_number', lastCalledAt }),
   ];
-  const source = buildCampaign(queuedContacts, { status: 'completed', startedAt: '2020-01-06T09:00:00.000Z' });
-  const { session, db } = await createSignedInDevice({ records: { contact: [...queuedContacts, buildLead(6)], campaign: [source] } });
+  const source = buildCampaign(queuedContacts, {
+    status: 'completed',
+    startedAt: '2020-01-06T09:00:00.000Z',
+  });
+  const { session, db } = await createSignedInDevice({
+    records: { contact: [...queuedContacts, buildLead(6)], campaign: [source] },
+  });
 
-  const [campaignId] = await startCampaign(session, { details: { ...DETAILS, sourceCampaignId: source.id } });
+  const [campaignId] = await startCampaign(session, {
+    details: { ...DETAILS, sourceCampaignId: source.id },
+  });
 
   expect((await getCampaign(db, campaignId!)).queue).toEqual(['lead-2', 'lead-3', 'lead-4']);
 });
@@ -84,9 +97,13 @@ test.each([
   ['queue_empty', {}],
   ['audience_deleted', { listId: 'deleted-list' }],
 ])('a start that fails with %s writes nothing', async (code, fields) => {
-  const { session, db } = await createSignedInDevice({ records: { contact: [buildLead(1, { dnc: true })] } });
+  const { session, db } = await createSignedInDevice({
+    records: { contact: [buildLead(1, { dnc: true })] },
+  });
 
-  await expect(startCampaign(session, { details: { ...DETAILS, ...fields } })).rejects.toMatchObject({ code });
+  await expect(
+    startCampaign(session, { details: { ...DETAILS, ...fields } }),
+  ).rejects.toMatchObject({ code });
 
   expect(await db.$count(campaigns)).toBe(0);
 });
@@ -95,5 +112,7 @@ test('a started campaign cannot take a second snapshot', async () => {
   const { session } = await createSignedInDevice({ records: { contact: [buildLead(1)] } });
   const [campaignId] = await startCampaign(session, { details: DETAILS });
 
-  await expect(startCampaign(session, { campaignId, details: DETAILS })).rejects.toMatchObject({ code: 'campaign_started' });
+  await expect(startCampaign(session, { campaignId, details: DETAILS })).rejects.toMatchObject({
+    code: 'campaign_started',
+  });
 });

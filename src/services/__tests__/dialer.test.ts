@@ -28,7 +28,11 @@ function createCampaignDevice(
 }
 
 async function logCall(session: Session, contactId: string, result: Partial<CallResult> = {}) {
-  const call = await createPendingCall(session, { contactId, campaignId, isAllowedOutsideHours: true });
+  const call = await createPendingCall(session, {
+    contactId,
+    campaignId,
+    isAllowedOutsideHours: true,
+  });
   await logCallOutcome(session, { callId: call.id, outcome: 'connected', note: '', ...result });
   return call.id;
 }
@@ -66,16 +70,24 @@ describe.each<[string, (api: InMemoryApi) => void]>([
     changeContact(api);
     await pullChanges(session);
 
-    await expect(createPendingCall(session, { contactId: 'lead-2', campaignId })).rejects.toMatchObject({ code });
+    await expect(
+      createPendingCall(session, { contactId: 'lead-2', campaignId }),
+    ).rejects.toMatchObject({ code });
   });
 });
 
 test('a deleted list and template do not break a campaign', async () => {
-  const { session, db } = await createCampaignDevice({ listId: 'deleted-list', answerTemplateId: 'deleted-template' });
+  const { session, db } = await createCampaignDevice({
+    listId: 'deleted-list',
+    answerTemplateId: 'deleted-template',
+  });
 
   await logCall(session, 'lead-1');
 
-  expect(await findDialerView(db, campaignId)).toMatchObject({ contact: { id: 'lead-2' }, lastCall: { offeredTemplate: null } });
+  expect(await findDialerView(db, campaignId)).toMatchObject({
+    contact: { id: 'lead-2' },
+    lastCall: { offeredTemplate: null },
+  });
 });
 
 test('a second call to the previous contact does not advance the queue', async () => {
@@ -104,7 +116,9 @@ test('a callback creates a task with a reminder', async () => {
 
   await logCall(session, 'lead-1', { outcome: 'callback', task: CALLBACK_TASK });
 
-  expect(await db.select().from(tasks)).toMatchObject([{ ...CALLBACK_TASK, contactId: 'lead-1', remindMinutesBefore: 0 }]);
+  expect(await db.select().from(tasks)).toMatchObject([
+    { ...CALLBACK_TASK, contactId: 'lead-1', remindMinutesBefore: 0 },
+  ]);
 });
 
 test.each([
@@ -121,11 +135,21 @@ test.each([
 });
 
 test('the summary totals outcomes, call time and skipped contacts', async () => {
-  const { session, db } = await createCampaignDevice({}, [buildLead(1), buildLead(2), buildLead(3)]);
+  const { session, db } = await createCampaignDevice({}, [
+    buildLead(1),
+    buildLead(2),
+    buildLead(3),
+  ]);
   jest.useFakeTimers();
-  const dialer = { placeCall: () => jest.advanceTimersByTimeAsync(90_000).then(() => 'returned' as const) };
+  const dialer = {
+    placeCall: () => jest.advanceTimersByTimeAsync(90_000).then(() => 'returned' as const),
+  };
   await placeCall(session, dialer, { contactId: 'lead-1', campaignId });
-  await logCallOutcome(session, { callId: (await findPendingCall(db))!.id, outcome: 'connected', note: '' });
+  await logCallOutcome(session, {
+    callId: (await findPendingCall(db))!.id,
+    outcome: 'connected',
+    note: '',
+  });
   await logCall(session, 'lead-2', { outcome: 'busy' });
   await skipContact(session, { campaignId, contactId: 'lead-3' });
 
@@ -141,8 +165,14 @@ test('the summary totals outcomes, call time and skipped contacts', async () => 
 
 describe('at 07:00 for the first contact and 10:00 for the second', () => {
   async function createMorningDevice() {
-    const contacts = [buildLead(1, { timeZones: ['America/Los_Angeles'] }), buildLead(2, { timeZones: ['America/New_York'] })];
-    const device = await createCampaignDevice({}, contacts, { callingStartMinute: 480, callingEndMinute: 1260 });
+    const contacts = [
+      buildLead(1, { timeZones: ['America/Los_Angeles'] }),
+      buildLead(2, { timeZones: ['America/New_York'] }),
+    ];
+    const device = await createCampaignDevice({}, contacts, {
+      callingStartMinute: 480,
+      callingEndMinute: 1260,
+    });
     jest.useFakeTimers({ now: new Date('2027-01-08T10:00-05:00') });
     return device;
   }
@@ -150,7 +180,9 @@ describe('at 07:00 for the first contact and 10:00 for the second', () => {
   test('a call to the first is refused', async () => {
     const { session } = await createMorningDevice();
 
-    await expect(createPendingCall(session, { contactId: 'lead-1', campaignId })).rejects.toMatchObject({ code: 'outside_calling_hours' });
+    await expect(
+      createPendingCall(session, { contactId: 'lead-1', campaignId }),
+    ).rejects.toMatchObject({ code: 'outside_calling_hours' });
   });
 
   test('deferring moves the first to the end', async () => {
@@ -166,6 +198,8 @@ describe('at 07:00 for the first contact and 10:00 for the second', () => {
 
     await logCall(session, 'lead-1');
 
-    expect(await db.select().from(activities)).toMatchObject([{ meta: { outsideCallingHours: true } }]);
+    expect(await db.select().from(activities)).toMatchObject([
+      { meta: { outsideCallingHours: true } },
+    ]);
   });
 });

@@ -19,7 +19,10 @@ import { pullChanges } from '../sync/pull';
 
 const campaignId = 'campaign-1';
 // The last contact shares the first one's number, so an opt-out of either must block both.
-const CONTACTS = [...[1, 2, 3, 4, 5].map((position) => buildLead(position)), buildLead(6, { phones: buildLead(1).phones })];
+const CONTACTS = [
+  ...[1, 2, 3, 4, 5].map((position) => buildLead(position)),
+  buildLead(6, { phones: buildLead(1).phones }),
+];
 
 type Simulation = Awaited<ReturnType<typeof createSimulation>>;
 
@@ -47,16 +50,27 @@ async function createSimulation(mode: DialMode) {
     blockedPhones,
     skippedIds,
     getStatus: () => view.campaign.status,
-    listLoggedCalls: () => session.database.db.select().from(activities).where(buildCampaignCallFilter(campaignId)),
+    listLoggedCalls: () =>
+      session.database.db.select().from(activities).where(buildCampaignCallFilter(campaignId)),
     async dialContact() {
       if (!view.contact) return;
-      await placeCall(session, { placeCall: recordDial }, { contactId: view.contact.id, campaignId }).catch((error: unknown) => expect(error).toBeInstanceOf(AppError));
+      await placeCall(
+        session,
+        { placeCall: recordDial },
+        { contactId: view.contact.id, campaignId },
+      ).catch((error: unknown) => expect(error).toBeInstanceOf(AppError));
       await refreshView();
     },
     async tapOutcomeTwice(outcome: Outcome, isOptOut = false) {
       if (!view.pendingCall) return;
       if (isOptOut) blockedPhones.add(view.pendingCall.phone);
-      const request = { callId: view.pendingCall.id, outcome, isOptOut, note: '', stage: 'lead' } as const;
+      const request = {
+        callId: view.pendingCall.id,
+        outcome,
+        isOptOut,
+        note: '',
+        stage: 'lead',
+      } as const;
       await Promise.all([logCallOutcome(session, request), logCallOutcome(session, request)]);
       await refreshView();
     },
@@ -90,7 +104,9 @@ function buildStep(name: string, runStep: (simulation: Simulation) => Promise<vo
 
 const DIAL_STEP = buildStep('dial', (simulation) => simulation.dialContact());
 const OUTCOME_STEPS = [
-  ...OUTCOMES.map((outcome) => buildStep(outcome, (simulation) => simulation.tapOutcomeTwice(outcome))),
+  ...OUTCOMES.map((outcome) =>
+    buildStep(outcome, (simulation) => simulation.tapOutcomeTwice(outcome)),
+  ),
   buildStep('do not call', (simulation) => simulation.tapOutcomeTwice('not_interested', true)),
 ];
 const CONTROL_STEPS = [
@@ -99,7 +115,9 @@ const CONTROL_STEPS = [
   buildStep('resume', (simulation) => simulation.setPaused(false)),
   buildStep('restart', (simulation) => simulation.restartApp()),
 ];
-const OPT_OUT_STEPS = CONTACTS.map(({ id, phones }) => buildStep(`opt out ${id}`, (simulation) => simulation.receiveOptOut(phones![0]!)));
+const OPT_OUT_STEPS = CONTACTS.map(({ id, phones }) =>
+  buildStep(`opt out ${id}`, (simulation) => simulation.receiveOptOut(phones![0]!)),
+);
 
 const stepsArbitrary = fc.array(
   fc.oneof(
@@ -112,7 +130,11 @@ const stepsArbitrary = fc.array(
 );
 
 async function finishCampaign(simulation: Simulation) {
-  for (let index = 0; index <= CONTACTS.length && simulation.getStatus() !== 'completed'; index += 1) {
+  for (
+    let index = 0;
+    index <= CONTACTS.length && simulation.getStatus() !== 'completed';
+    index += 1
+  ) {
     await simulation.setPaused(false);
     await simulation.dialContact();
     await simulation.tapOutcomeTwice('busy');
@@ -121,21 +143,28 @@ async function finishCampaign(simulation: Simulation) {
 }
 
 test('no sequence of steps dials a blocked number, loses a contact or logs a call twice', async () => {
-  const property = fc.asyncProperty(fc.constantFrom(...DIAL_MODES), stepsArbitrary, async (mode, steps) => {
-    const simulation = await createSimulation(mode);
+  const property = fc.asyncProperty(
+    fc.constantFrom(...DIAL_MODES),
+    stepsArbitrary,
+    async (mode, steps) => {
+      const simulation = await createSimulation(mode);
 
-    for (const { runStep } of steps) await runStep(simulation);
-    await finishCampaign(simulation);
+      for (const { runStep } of steps) await runStep(simulation);
+      await finishCampaign(simulation);
 
-    const { dials, skippedIds, blockedPhones } = simulation;
-    const calledIds = (await simulation.listLoggedCalls()).map((call) => call.contactId);
-    const lostContacts = CONTACTS.filter(({ id, phones }) => !calledIds.includes(id) && !skippedIds.has(id) && !blockedPhones.has(phones![0]!));
-    expect(dials.filter((dial) => dial.wasBlocked)).toEqual([]);
-    expect(lostContacts).toEqual([]);
-    expect(calledIds).toEqual([...new Set(calledIds)]);
-    expect(calledIds).toHaveLength(dials.length);
-    expect(simulation.getStatus()).toBe('completed');
-  });
+      const { dials, skippedIds, blockedPhones } = simulation;
+      const calledIds = (await simulation.listLoggedCalls()).map((call) => call.contactId);
+      const lostContacts = CONTACTS.filter(
+        ({ id, phones }) =>
+          !calledIds.includes(id) && !skippedIds.has(id) && !blockedPhones.has(phones![0]!),
+      );
+      expect(dials.filter((dial) => dial.wasBlocked)).toEqual([]);
+      expect(lostContacts).toEqual([]);
+      expect(calledIds).toEqual([...new Set(calledIds)]);
+      expect(calledIds).toHaveLength(dials.length);
+      expect(simulation.getStatus()).toBe('completed');
+    },
+  );
 
   await fc.assert(property, { seed: 20270108, numRuns: 50 });
 });

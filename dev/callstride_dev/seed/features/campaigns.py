@@ -67,7 +67,9 @@ def _start_campaign(company: Company, campaign: Campaign, stage: str, age: timed
         call.campaign_id = campaign.id
     campaign.status = "active"
     campaign.started_at = company.now - age
-    campaign.queue = sorted(contact_ids, key=lambda queued_id: queued_id not in last_call_by_contact)
+    campaign.queue = sorted(
+        contact_ids, key=lambda queued_id: queued_id not in last_call_by_contact
+    )
     campaign.cursor = len(last_call_by_contact)
     campaign.exclusion_counts = {"dnc": len(contacts) - len(contact_ids)}
 

@@ -3,7 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CampaignCard } from '@/components/campaigns/CampaignCard';
-import { EmptyState, Header, HeaderButton, RecordList, Screen, UnderlineTabs } from '@/components/common';
+import {
+  EmptyState,
+  Header,
+  HeaderButton,
+  RecordList,
+  Screen,
+  UnderlineTabs,
+} from '@/components/common';
 import { usePagedLocalQuery } from '@/hooks/useLocalQuery';
 import { useAccount } from '@/hooks/useSession';
 import { listCampaigns } from '@/services/campaignQueries';
@@ -20,12 +27,22 @@ export default function CampaignsScreen(): ReactNode {
   const [selectedScope, setSelectedScope] = useState<(typeof SCOPES)[number]>('mine');
   const scope = isManager ? selectedScope : 'mine';
   const filter = scope === 'mine' ? { ownerId: member.id } : { excludedOwnerId: member.id };
-  const campaigns = usePagedLocalQuery(['campaigns', filter], (db, limit) => listCampaigns(db, filter, limit));
-  const addButton = <HeaderButton icon="add" label={t('campaigns.new')} isPrimary onPress={openEditor} />;
+  const campaigns = usePagedLocalQuery(['campaigns', filter], (db, limit) =>
+    listCampaigns(db, filter, limit),
+  );
+  const addButton = (
+    <HeaderButton icon="add" label={t('campaigns.new')} isPrimary onPress={openEditor} />
+  );
   return (
-    <Screen header={<Header title={t('tabs.campaigns')} hasBackButton={false} actions={addButton} />}>
+    <Screen
+      header={<Header title={t('tabs.campaigns')} hasBackButton={false} actions={addButton} />}
+    >
       {isManager && (
-        <UnderlineTabs options={SCOPES.map((value) => ({ value, label: t(`campaigns.${value}Tab`) }))} value={scope} onChange={setSelectedScope} />
+        <UnderlineTabs
+          options={SCOPES.map((value) => ({ value, label: t(`campaigns.${value}Tab`) }))}
+          value={scope}
+          onChange={setSelectedScope}
+        />
       )}
       <RecordList
         {...campaigns}

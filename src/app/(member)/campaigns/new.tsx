@@ -8,7 +8,11 @@ import { useCampaign } from '@/hooks/useCampaigns';
 
 export default function NewCampaignScreen(): ReactNode {
   const { t } = useTranslation();
-  const { listId, sourceCampaignId, team } = useLocalSearchParams<{ listId?: string; sourceCampaignId?: string; team?: string }>();
+  const { listId, sourceCampaignId, team } = useLocalSearchParams<{
+    listId?: string;
+    sourceCampaignId?: string;
+    team?: string;
+  }>();
   const sourceQuery = useCampaign(sourceCampaignId ?? null);
   if (!sourceCampaignId) return <CampaignForm defaults={{ listId, isForTeam: team === '1' }} />;
   return (

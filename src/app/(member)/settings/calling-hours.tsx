@@ -15,7 +15,12 @@ export default function CallingHoursScreen(): ReactNode {
     <Screen header={<Header title={t('settings.callingHours')} />}>
       <ScreenScroll>
         <RowGroup>
-          <ListRow icon="time-outline" hue="amber" title={hoursText} detail={t('callingHours.managerOnly')} />
+          <ListRow
+            icon="time-outline"
+            hue="amber"
+            title={hoursText}
+            detail={t('callingHours.managerOnly')}
+          />
         </RowGroup>
         <Notice tone="info" message={t('callingHours.explanation')} />
       </ScreenScroll>

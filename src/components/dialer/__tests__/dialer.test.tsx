@@ -11,12 +11,24 @@ import { killApp, launchApp, pressControl, renderApp } from '@dev/testing/render
 
 const SECOND_CONTACT_PHONE = '+15125550102';
 const OTHER_PHONE = '+15125550199';
-const TEMPLATE: ApiRecord<'template'> = { ...buildSyncedFields(), name: 'Missed you', channel: 'sms', body: 'Hi {{fullName}}', createdBy: MEMBER_ID };
+const TEMPLATE: ApiRecord<'template'> = {
+  ...buildSyncedFields(),
+  name: 'Missed you',
+  channel: 'sms',
+  body: 'Hi {{fullName}}',
+  createdBy: MEMBER_ID,
+};
 
-function renderDialer(fields: Partial<ApiRecord<'campaign'>> = {}, organization?: DeviceOptions['organization']) {
+function renderDialer(
+  fields: Partial<ApiRecord<'campaign'>> = {},
+  organization?: DeviceOptions['organization'],
+) {
   const contact = [buildLead(1, { phones: ['+15125550101', OTHER_PHONE] }), buildLead(2)];
   const campaign = buildCampaign(contact, fields);
-  return renderApp(`/campaigns/${campaign.id}/dial`, { organization, records: { contact, campaign: [campaign], template: [TEMPLATE] } });
+  return renderApp(`/campaigns/${campaign.id}/dial`, {
+    organization,
+    records: { contact, campaign: [campaign], template: [TEMPLATE] },
+  });
 }
 
 async function pressButtons(...names: (string | RegExp)[]) {
@@ -34,7 +46,9 @@ async function advanceTime(durationMs: number) {
 }
 
 function setAppState(state: AppStateStatus) {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+  act(() =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)),
+  );
 }
 
 beforeEach(() => void jest.mocked(AppState.addEventListener).mockClear());
@@ -101,7 +115,10 @@ test('Prospecting saves the stage and the follow-up task', async () => {
 });
 
 test('"Call anyway" is logged once and holds for the next call', async () => {
-  const { db } = await renderDialer({ mode: 'fastdial' }, { callingStartMinute: 0, callingEndMinute: 0 });
+  const { db } = await renderDialer(
+    { mode: 'fastdial' },
+    { callingStartMinute: 0, callingEndMinute: 0 },
+  );
 
   await pressButtons('Call', 'Call anyway', 'End call', 'Busy');
 
@@ -112,7 +129,10 @@ test('"Call anyway" is logged once and holds for the next call', async () => {
 
 test('the outcome sheet returns after the app is killed during a call', async () => {
   const dialer = { placeCall: jest.fn(() => new Promise<never>(() => undefined)) };
-  const device = await renderApp('/contacts/lead-1', { gateways: { dialer }, records: { contact: [buildLead(1)] } });
+  const device = await renderApp('/contacts/lead-1', {
+    gateways: { dialer },
+    records: { contact: [buildLead(1)] },
+  });
   await pressButtons('Call');
   await waitFor(() => expect(dialer.placeCall).toHaveBeenCalled());
 

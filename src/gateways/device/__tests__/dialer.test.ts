@@ -27,7 +27,12 @@ async function runHandOff(steps: Step[]) {
 }
 
 function rejectUrlAfter(delayMs: number) {
-  jest.mocked(openURL).mockImplementation(() => new Promise((_, reject) => setTimeout(reject, delayMs, new Error('Unable to open URL'))));
+  jest
+    .mocked(openURL)
+    .mockImplementation(
+      () =>
+        new Promise((_, reject) => setTimeout(reject, delayMs, new Error('Unable to open URL'))),
+    );
 }
 
 beforeEach(() => {
@@ -48,9 +53,17 @@ describe('iOS', () => {
   test.each<[string, string, Step[]]>([
     ['an open prompt', 'pending', ['inactive', 60_000]],
     ['a brief return after the prompt', 'pending', ['inactive', 5000, 'active', 1000]],
-    ['a call in progress', 'pending', ['inactive', 'active', 500, 'inactive', 'background', 600_000]],
+    [
+      'a call in progress',
+      'pending',
+      ['inactive', 'active', 500, 'inactive', 'background', 600_000],
+    ],
     ['a finished call', 'returned', ['inactive', 'background', 40_000, 'active']],
-    ['a finished call after a brief return', 'returned', ['inactive', 'active', 500, 'background', 40_000, 'active']],
+    [
+      'a finished call after a brief return',
+      'returned',
+      ['inactive', 'active', 500, 'background', 40_000, 'active'],
+    ],
     ['a prompt dismissed without an error', 'unconfirmed', ['inactive', 2000, 'active', 3000]],
     ['no state change', 'unconfirmed', [3000]],
   ])('%s is %s', async (_, expectedResult, steps) => {
@@ -76,8 +89,16 @@ describe('Android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
   test.each<[string, string, Step[]]>([
-    ['a brief return before the call screen', 'pending', ['background', 200, 'active', 300, 'background', 60_000]],
-    ['a finished call', 'returned', ['background', 200, 'active', 300, 'background', 60_000, 'active']],
+    [
+      'a brief return before the call screen',
+      'pending',
+      ['background', 200, 'active', 300, 'background', 60_000],
+    ],
+    [
+      'a finished call',
+      'returned',
+      ['background', 200, 'active', 300, 'background', 60_000, 'active'],
+    ],
     ['a call that fails immediately', 'returned', ['background', 1000, 'active', 3000]],
   ])('%s is %s', async (_, expectedResult, steps) => {
     expect(await runHandOff(steps)).toBe(expectedResult);
@@ -86,18 +107,23 @@ describe('Android', () => {
   test('dials directly with CALL_PHONE', async () => {
     await runHandOff([]);
 
-    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.CALL', { data: `tel:${PHONE}` });
+    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.CALL', {
+      data: `tel:${PHONE}`,
+    });
     expect(openURL).not.toHaveBeenCalled();
   });
 
-  test.each(['denied', 'never_ask_again'] as const)('opens tel: if CALL_PHONE is %s', async (status) => {
-    jest.mocked(PermissionsAndroid.request).mockResolvedValue(status);
+  test.each(['denied', 'never_ask_again'] as const)(
+    'opens tel: if CALL_PHONE is %s',
+    async (status) => {
+      jest.mocked(PermissionsAndroid.request).mockResolvedValue(status);
 
-    await runHandOff([]);
+      await runHandOff([]);
 
-    expect(openURL).toHaveBeenCalledWith(`tel:${PHONE}`);
-    expect(startActivityAsync).not.toHaveBeenCalled();
-  });
+      expect(openURL).toHaveBeenCalledWith(`tel:${PHONE}`);
+      expect(startActivityAsync).not.toHaveBeenCalled();
+    },
+  );
 
   test('opens tel: if the launcher rejects', async () => {
     jest.mocked(startActivityAsync).mockRejectedValue(new Error('Activity is already started'));

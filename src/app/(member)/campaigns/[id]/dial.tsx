@@ -16,7 +16,11 @@ export default function DialerScreen(): ReactNode {
   return (
     <RecordLoader title={t('entities.campaign')} query={query}>
       {(view) =>
-        view.campaign.ownerId === memberId && view.campaign.status !== 'draft' ? <Dialer view={view} /> : <Redirect href={`/campaigns/${id}`} />
+        view.campaign.ownerId === memberId && view.campaign.status !== 'draft' ? (
+          <Dialer view={view} />
+        ) : (
+          <Redirect href={`/campaigns/${id}`} />
+        )
       }
     </RecordLoader>
   );

@@ -11,7 +11,13 @@ export default function CampaignScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RecordLoader title={t('entities.campaign')} query={useCampaign(id)}>
-      {(campaign) => (campaign.status === 'draft' ? <Redirect href={`/campaigns/${id}/edit`} /> : <CampaignDetail campaign={campaign} />)}
+      {(campaign) =>
+        campaign.status === 'draft' ? (
+          <Redirect href={`/campaigns/${id}/edit`} />
+        ) : (
+          <CampaignDetail campaign={campaign} />
+        )
+      }
     </RecordLoader>
   );
 }
