@@ -12,6 +12,7 @@ import {
 import { AppError } from '@/domain/errors';
 import { isCallable } from '@/domain/phoneNumbers';
 
+import type { Account } from './account';
 import type { Action } from './sync/action';
 import { getSyncState } from './sync/state';
 
@@ -27,8 +28,12 @@ export async function requireCompleteDncList(db: Db): Promise<void> {
   if (!isDownloadComplete) throw new AppError('download_incomplete', 'isDownloadComplete=false');
 }
 
-/** Lists the callable numbers among `phones` that this member has not listed yet. */
-export async function addDncEntries(action: Action, phones: string[], reason = ''): Promise<void> {
+/** Lists the callable numbers among `phones` that this member has not listed. Returns their count. */
+export async function addDncEntries(
+  action: Action,
+  phones: string[],
+  reason = '',
+): Promise<number> {
   const newPhones = new Set(phones.filter(isCallable));
   for (const entry of await listEntriesByPhone(action.db, phones)) {
     if (entry.addedBy === action.account.member.id) newPhones.delete(entry.phone);
@@ -36,6 +41,11 @@ export async function addDncEntries(action: Action, phones: string[], reason = '
   for (const phone of newPhones) {
     action.createRecord(dncEntryEntity, { phone, reason, addedAt: action.now });
   }
+  return newPhones.size;
+}
+
+export function canRemoveDncEntry({ member, isManager }: Account, entry: DncEntry): boolean {
+  return isManager || entry.addedBy === member.id;
 }
 
 export async function addOptOut(action: Action, contact: Contact): Promise<void> {
@@ -45,9 +55,8 @@ export async function addOptOut(action: Action, contact: Contact): Promise<void>
 }
 
 export async function removeOptOut(action: Action, contact: Contact): Promise<void> {
-  const { member, isManager } = action.account;
   for (const entry of await listEntriesByPhone(action.db, contact.phones)) {
-    if (!isManager && entry.addedBy !== member.id) {
+    if (!canRemoveDncEntry(action.account, entry)) {
       throw new AppError('dnc_entry_locked', `entryId=${entry.id} has addedBy=${entry.addedBy}`);
     }
     action.deleteRecord(dncEntryEntity, entry);
@@ -56,6 +65,6 @@ export async function removeOptOut(action: Action, contact: Contact): Promise<vo
   action.logActivity({ type: 'dnc_change', contactId: contact.id, meta: { event: 'dncRemoved' } });
 }
 
-function listEntriesByPhone(db: Db, phones: string[]): Promise<DncEntry[]> {
+export function listEntriesByPhone(db: Db, phones: string[]): Promise<DncEntry[]> {
   return db.select().from(dncEntries).where(matchAny(dncEntries.phone, phones));
 }

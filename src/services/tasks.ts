@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
-import { type Task, taskEntity, tasks } from '@/db/schema';
+import { activities, type Task, taskEntity, tasks } from '@/db/schema';
 import type { ActivityType } from '@/domain/apiTypes';
 import { AppError } from '@/domain/errors';
 
@@ -10,6 +10,11 @@ import { type Action, commitAction } from './sync/action';
 
 /** `dueAt` is `Date.toISOString()` text. A null `remindMinutesBefore` disables the reminder. */
 export type TaskDetails = Pick<Task, 'title' | 'contactId' | 'dueAt' | 'remindMinutesBefore'>;
+
+export interface TaskCompletion {
+  taskId: string;
+  done: boolean;
+}
 
 /** Adds a task of the signed-in member, with its activity, to `action`. Returns the task's id. */
 export function addTask(action: Action, details: TaskDetails): string {
@@ -34,6 +39,21 @@ export function updateTask(
   });
 }
 
+export function setTaskDone(
+  context: ServiceContext,
+  { taskId, done }: TaskCompletion,
+): Promise<void> {
+  return commitAction(context, async (action) => {
+    const task = await getTask(action.db, taskId);
+    if (task.done === done) return;
+    action.updateRecord(taskEntity, task, { done });
+    // Reports count `task_done` activities, so completing a reopened task is logged as an edit.
+    const isFirstCompletion = done && !(await hasLoggedCompletion(action.db, task));
+    const event = done ? 'taskCompleted' : 'taskReopened';
+    logTaskActivity(action, task, isFirstCompletion ? 'task_done' : 'edit', event);
+  });
+}
+
 export function deleteTask(context: ServiceContext, taskId: string): Promise<void> {
   return commitAction(context, async (action) => {
     const task = await getTask(action.db, taskId);
@@ -46,6 +66,15 @@ async function getTask(db: Db, taskId: string): Promise<Task> {
   const task = await db.select().from(tasks).where(eq(tasks.id, taskId)).get();
   if (!task) throw new AppError('record_not_found', `taskId=${taskId} was not found`);
   return task;
+}
+
+async function hasLoggedCompletion(db: Db, task: Task): Promise<boolean> {
+  const isCompletion = and(
+    sql`${activities.contactId} IS ${task.contactId}`,
+    eq(activities.type, 'task_done'),
+    sql`${activities.meta} ->> 'taskId' = ${task.id}`,
+  );
+  return (await db.$count(activities, isCompletion)) > 0;
 }
 
 function logTaskActivity(

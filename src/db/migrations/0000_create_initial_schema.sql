@@ -43,6 +43,14 @@ CREATE TABLE `activities` (
 CREATE INDEX `activitiesByContact` ON `activities` (`contactId`,`at`);--> statement-breakpoint
 CREATE INDEX `activitiesByRep` ON `activities` (`repId`,`at`);--> statement-breakpoint
 CREATE INDEX `activitiesByCampaign` ON `activities` (`campaignId`,`at`);--> statement-breakpoint
+CREATE TABLE `addressBookLinks` (
+	`contactId` text PRIMARY KEY NOT NULL,
+	`entryId` text NOT NULL,
+	`contactSnapshot` text NOT NULL,
+	`entrySnapshot` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `addressBookLinks_entryId_unique` ON `addressBookLinks` (`entryId`);--> statement-breakpoint
 CREATE TABLE `pendingCalls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`contactId` text NOT NULL,
@@ -127,10 +135,12 @@ CREATE TABLE `dncEntries` (
 	`phone` text NOT NULL,
 	`reason` text DEFAULT '' NOT NULL,
 	`addedBy` text NOT NULL,
-	`addedAt` text NOT NULL
+	`addedAt` text NOT NULL,
+	`searchText` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `dncEntriesByPhone` ON `dncEntries` (`phone`);--> statement-breakpoint
+CREATE INDEX `dncEntriesByDate` ON `dncEntries` (`addedAt`,`phone`,`addedBy`,`searchText`);--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -301,6 +311,12 @@ CREATE TABLE `syncState` (
 	`isDownloadComplete` integer NOT NULL,
 	`clockOffsetMs` integer NOT NULL,
 	`lastSyncedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `shownReminders` (
+	`taskId` text NOT NULL,
+	`triggerTimeMs` integer NOT NULL,
+	PRIMARY KEY(`taskId`, `triggerTimeMs`)
 );
 --> statement-breakpoint
 CREATE TABLE `tasks` (

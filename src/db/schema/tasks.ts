@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { defineEntity, syncedColumns } from '../entity';
 
@@ -26,3 +26,10 @@ export const taskEntity = defineEntity({
   table: tasks,
   authorColumn: 'ownerId',
 });
+
+/** Local only. Reminders that the app has shown in place of a notification. */
+export const shownReminders = sqliteTable(
+  'shownReminders',
+  { taskId: text().notNull(), triggerTimeMs: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.taskId, table.triggerTimeMs] })],
+);
