@@ -2,6 +2,7 @@ import sqlalchemy as sa
 
 from callstride.activities.entities import SYNC_WINDOW
 from callstride.check_ins.models import CheckIn
+from callstride.check_ins.rules import CheckInRules
 from callstride.check_ins.schemas import CheckInFields, CheckInRecord
 from callstride.contacts.entities import CONTACT_REFERENCE
 from callstride.sync.entity import SyncedEntity
@@ -17,6 +18,7 @@ CHECK_IN = SyncedEntity(
     references={"contact_id": CONTACT_REFERENCE},
     update_permission="nobody",
     delete_permission="nobody",
+    rules=CheckInRules,
 )
 
 ENTITIES = [CHECK_IN]

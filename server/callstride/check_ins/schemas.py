@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from callstride.contacts.schemas import Latitude, Longitude
-from callstride.core.schemas import ApiSchema, LongText, SyncedRecord, Timestamp
+from callstride.core.schemas import ApiSchema, ShortText, SyncedRecord, Timestamp
 
 
 class CheckInFields(ApiSchema):
@@ -11,7 +11,7 @@ class CheckInFields(ApiSchema):
     lat: Latitude
     lng: Longitude
     accuracy_m: float = Field(ge=0)
-    note: LongText | None = None
+    note: ShortText | None = None
     at: Timestamp
 
 

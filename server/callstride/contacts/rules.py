@@ -6,6 +6,7 @@ from blinker import Signal
 from callstride.contacts.assignment import Reassignment, record_reassignments
 from callstride.contacts.duplicates import find_contact_ids_by_key, get_duplicate_keys
 from callstride.contacts.phone_numbers import build_stored_phones, get_time_zones
+from callstride.contacts.pins import reconcile_pin
 from callstride.core.bulk import RowValues
 from callstride.core.errors import ApiError
 from callstride.sync.entity import Change, Op, PushContext, PushRules
@@ -29,6 +30,7 @@ class ContactRules(PushRules):
         )
 
     def prepare_change(self, change: Change) -> None:
+        reconcile_pin(change)
         self._reject_imported_duplicate(change)
         if change.has_changed("phones"):
             change.current["time_zones"] = get_time_zones(change.current["phones"])
