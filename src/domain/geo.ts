@@ -25,7 +25,11 @@ export interface ContactLocation {
 
 export const EARTH_RADIUS_M = 6_371_000;
 const MIN_REGION_DEGREES = 0.008;
-const REGION_MARGIN_FACTOR = 1.4;
+const REGION_MARGIN_FACTOR = 1.5;
+const REGION_DEGREES_BY_PRECISION: Partial<Record<GeocodePrecision, number>> = {
+  postal: 0.06,
+  city: 0.2,
+};
 
 export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -59,6 +63,12 @@ export function fitRegion(anchor: Coordinates, points: readonly Coordinates[] = 
     latDelta: addMargin(north - south, 170),
     lngDelta: addMargin(east - west, 350),
   };
+}
+
+/** Returns a region that is wider for a less precise pin. */
+export function getPinRegion(pin: Coordinates, precision: GeocodePrecision | null): Region {
+  const degrees = (precision && REGION_DEGREES_BY_PRECISION[precision]) ?? MIN_REGION_DEGREES;
+  return { ...pin, latDelta: degrees, lngDelta: degrees };
 }
 
 export function formatCoordinates({ lat, lng }: Coordinates): string {

@@ -49,6 +49,10 @@ export function buildActivitySlices(report: ActivityReport): Slice<ActivityGroup
   return buildSlices(groups.map((key) => ({ key, count: sumCounts(listTypeCounts(report, key)) })));
 }
 
+export function hasSeveralTypes(group: ActivityGroup): boolean {
+  return TYPES_BY_GROUP[group].length > 1;
+}
+
 /** Returns the activity types that make up the slice of `group`. */
 export function listTypeCounts(
   { activityCounts }: ActivityReport,

@@ -30,6 +30,10 @@ export function formatDistance(t: TFunction, meters: number, country: string): s
   return t('distances.kilometers', { value: roundDistance(meters / 1000) });
 }
 
+export function formatAccuracy(t: TFunction, accuracyM: number, country: string): string {
+  return t('checkIns.accuracy', { distance: formatDistance(t, accuracyM, country) });
+}
+
 function roundDistance(value: number): number {
   return Number(value.toFixed(value < 10 ? 1 : 0));
 }

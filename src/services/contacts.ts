@@ -44,6 +44,13 @@ export async function applyContactEdit(
   if (changedFields.some((fieldName) => fieldName !== 'stage')) {
     action.logActivity({ type: 'edit', contactId, meta: { event: 'contactEdited' } });
   }
+  if (changedFields.includes('address') || changedFields.includes('city')) {
+    action.setDerivedFields(contactEntity, contact, {
+      lat: null,
+      lng: null,
+      geocodePrecision: null,
+    });
+  }
   if (contact.dnc && fields.phones) await addDncEntries(action, fields.phones);
 }
 

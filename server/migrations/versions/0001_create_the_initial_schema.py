@@ -10,6 +10,24 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "address_points",
+        sa.Column("street_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("house_number", sa.BigInteger(), nullable=False),
+        sa.Column("unit_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("street_type", sa.Text(), nullable=False),
+        sa.Column("town_key", sa.Text(), nullable=False),
+        sa.Column("postal_code_key", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "street_key", "lat", "lng", "house_number", "unit_key", name=op.f("pk_address_points")
+        ),
+    )
+    op.create_index(
+        op.f("ix_address_points_lat_lng"), "address_points", ["lat", "lng"], unique=False
+    )
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), sa.Computed("id", persisted=True), nullable=False),
@@ -36,6 +54,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_organizations_org_id"), "organizations", ["org_id"], unique=False)
     op.create_table(
+        "postal_codes",
+        sa.Column("code_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("town_name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("code_key", "country", name=op.f("pk_postal_codes")),
+    )
+    op.create_index(op.f("ix_postal_codes_lat_lng"), "postal_codes", ["lat", "lng"], unique=False)
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -43,6 +72,25 @@ def upgrade() -> None:
         sa.Column("failure_count", sa.BigInteger(), nullable=False),
         sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "towns",
+        sa.Column("name_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("population", sa.BigInteger(), nullable=False),
+        sa.Column("is_alias", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("name_key", "lat", "lng", name=op.f("pk_towns")),
+    )
+    op.create_index(
+        op.f("ix_towns_lat_lng"),
+        "towns",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_alias"),
     )
     op.create_table(
         "activities",
@@ -240,6 +288,15 @@ def upgrade() -> None:
             ["org_id"], ["organizations.id"], name=op.f("fk_contacts_org_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+    )
+    op.create_index(
+        "ix_contacts_geocode_pending",
+        "contacts",
+        ["org_id", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "NOT deleted AND coalesce(address, city) IS NOT NULL AND geocode_precision IS NULL"
+        ),
     )
     op.create_index(
         "ix_contacts_lower_email", "contacts", [sa.literal_column("lower(email)")], unique=False
