@@ -22,7 +22,12 @@ const config: ExpoConfig = {
     permissions: ['android.permission.CALL_PHONE', 'android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_BACKGROUND },
   },
-  extra: { apiUrl: process.env.API_URL, hasGoogleMapsKey: Boolean(mapsApiKey) },
+  extra: {
+    apiUrl: process.env.API_URL,
+    hasGoogleMapsKey: Boolean(mapsApiKey),
+    termsUrl: process.env.TERMS_URL,
+    privacyUrl: process.env.PRIVACY_URL,
+  },
   plugins: [
     'expo-router',
     'expo-sqlite',

@@ -1,4 +1,4 @@
-// Starts the backend with its stand-ins, and the app. Ctrl-C stops them all.
+// Starts the backend with its stand-ins, the app and the dashboard. Ctrl-C stops them all.
 import { concurrently } from 'concurrently';
 
 import { getPort } from './urls';
@@ -14,6 +14,7 @@ const { result } = concurrently(
       command: `expo start dev --port ${getPort('app', portBase)} ${expoArguments}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
+    { name: 'dashboard', command: 'vite dashboard --logLevel warn' },
   ],
   { killOthersOn: ['failure', 'success'] },
 );

@@ -3,13 +3,12 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Language } from '@/domain/apiTypes';
-
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+import type { ThemePreference } from '@/theme/tokens';
 
 interface SettingsState {
   /** Null follows the device's language. */
   language: Language | null;
-  themePreference: (typeof THEME_PREFERENCES)[number];
+  themePreference: ThemePreference;
 }
 
 export const useSettingsStore = create<SettingsState>()(

@@ -136,3 +136,7 @@ export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 66;
 export const QUICK_SPRING = { damping: 60, stiffness: 900, mass: 1, overshootClamping: true };
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];

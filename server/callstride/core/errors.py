@@ -27,7 +27,9 @@ class ErrorBody(ApiSchema):
 
 class ApiError(HTTPError):
     def __init__(self, status: HTTPStatus, code: str, message: str) -> None:
-        super().__init__(status.value, message)
+        super().__init__(message=message)
+        # HTTPError rejects a status for which Werkzeug has no exception class, such as 402.
+        self.status_code = status.value
         self.code = code
 
 

@@ -59,7 +59,7 @@ class ContactImport:
         for key in keys or [name]:
             if key in index:
                 self._add_duplicate(contact, index[key])
-                return key
+                return key if keys else ""
         values = contact.model_dump() | {
             "import_id": self._import_id,
             "created_at": self._context.now,

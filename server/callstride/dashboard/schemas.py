@@ -67,7 +67,8 @@ class ImportRequest(ApiSchema):
 class ImportResult(ApiSchema):
     import_id: UUID
     duplicate_keys: list[str | None] = Field(
-        description="Per contact, the phone, email or name that matched, or null if imported"
+        description="Per contact: null if imported, else the phone or email that matched,"
+        " or an empty string if an earlier import of the same rows created it"
     )
 
 
@@ -103,3 +104,4 @@ class CheckInEntry(CheckInRecord):
 
 class CheckInList(ApiSchema):
     check_ins: list[CheckInEntry]
+    has_more: bool

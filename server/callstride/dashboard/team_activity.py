@@ -22,7 +22,7 @@ from callstride.sync.visibility import build_visibility_filter
 
 FEED_LENGTH = 30
 MAX_CAMPAIGN_COUNT = 50
-MAX_CHECK_IN_COUNT = 5000
+MAX_CHECK_IN_COUNT = 1000
 
 FULL_NAME = sa.func.trim(Contact.first_name + " " + Contact.last_name)
 CONTACT_NAME = sa.func.coalesce(sa.func.nullif(FULL_NAME, ""), Contact.phones[1]).label(
@@ -73,6 +73,6 @@ def list_check_ins(manager: Member, query: CheckInQuery) -> CheckInList:
             CheckIn.rep_id == query.rep_id if query.rep_id else sa.true(),
         )
         .order_by(CheckIn.at.desc())
-        .limit(MAX_CHECK_IN_COUNT)
-    )
-    return CheckInList(check_ins=rows.all())
+        .limit(MAX_CHECK_IN_COUNT + 1)
+    ).all()
+    return CheckInList(check_ins=rows[:MAX_CHECK_IN_COUNT], has_more=len(rows) > MAX_CHECK_IN_COUNT)

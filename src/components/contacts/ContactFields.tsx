@@ -9,6 +9,7 @@ import type { ContactWithStatus } from '@/services/contactQueries';
 
 import { ListRow, RowGroup } from '../common';
 import { CallButton } from './CallButton';
+import { ContactAddressRow } from '../maps/ContactAddressRow';
 
 export function ContactFields({ contact }: { contact: ContactWithStatus }): ReactNode {
   const { t } = useTranslation();
@@ -30,17 +31,7 @@ export function ContactFields({ contact }: { contact: ContactWithStatus }): Reac
       {email && (
         <ListRow icon="mail-outline" hue="violet" title={email} detail={t('contactFields.email')} />
       )}
-      {address && (
-        <ListRow
-          icon="location-outline"
-          hue="red"
-          title={address}
-          detail={t('contactFields.address')}
-        />
-      )}
-      {city && (
-        <ListRow icon="map-outline" hue="cyan" title={city} detail={t('contactFields.city')} />
-      )}
+      {(address || city || contact.lat !== null) && <ContactAddressRow contact={contact} />}
       {company && (
         <ListRow icon="business-outline" title={company} detail={t('contactFields.company')} />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useUploadCounts } from '@/hooks/useMedia';
 import { useQueueCounts } from '@/hooks/useSync';
 import { signOut } from '@/stores/session';
 
@@ -11,7 +12,8 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dialog = useDisclosure();
   const { pending, failed } = useQueueCounts();
-  const unsyncedCount = pending + failed;
+  const uploads = useUploadCounts();
+  const unsyncedCount = pending + failed + uploads.pending + uploads.failed;
   return (
     <>
       <ListRow

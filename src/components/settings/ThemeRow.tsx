@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { THEME_PREFERENCES, useSettingsStore } from '@/stores/settings';
+import { useSettingsStore } from '@/stores/settings';
+import { THEME_PREFERENCES } from '@/theme/tokens';
 
 import { ListRow, OptionSheet } from '../common';
 

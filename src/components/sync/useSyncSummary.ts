@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUploadCounts } from '@/hooks/useMedia';
 import { useIsDownloading, useIsOffline, useQueueCounts, useSyncStatus } from '@/hooks/useSync';
 
 import type { Tile } from '../common';
@@ -7,6 +8,8 @@ import type { Tile } from '../common';
 export function useSyncSummary(): Omit<Tile, 'onPress'> {
   const { t } = useTranslation();
   const { pending, failed } = useQueueCounts();
+  const uploads = useUploadCounts();
+  const uploadCount = uploads.pending + uploads.failed;
   const isOffline = useIsOffline();
   const isDownloading = useIsDownloading();
   const hasError = useSyncStatus((status) => status.errorCode !== null);
@@ -29,5 +32,11 @@ export function useSyncSummary(): Omit<Tile, 'onPress'> {
     };
   if (isDownloading)
     return { icon: 'cloud-download-outline', hue: 'blue', label: t('common.loading') };
+  if (uploadCount > 0)
+    return {
+      icon: 'cloud-upload-outline',
+      hue: 'blue',
+      label: t('media.unsentCount', { count: uploadCount }),
+    };
   return { icon: 'cloud-done-outline', hue: 'green', label: t('sync.upToDate') };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, Screen, ScreenScroll, Section, Text } from '@/components/common';
+import { UploadQueueSection } from '@/components/media/UploadQueueSection';
 import { FailedActionCard } from '@/components/sync/FailedActionCard';
 import { SyncOverview } from '@/components/sync/SyncOverview';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
@@ -19,6 +20,7 @@ export default function SyncStatusScreen(): ReactNode {
     <Screen header={<Header title={t('modules.sync')} />} hasStatusBanner={false}>
       <ScreenScroll refresh={usePullToRefresh()}>
         <SyncOverview />
+        <UploadQueueSection />
         {failedActions.length > 0 && (
           <Section title={t('sync.failedTitle')}>
             <Text variant="secondary" color="textSecondary">

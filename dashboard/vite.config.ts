@@ -1,0 +1,22 @@
+import react from '@vitejs/plugin-react';
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+
+import { getPort, getUrl } from '../dev/urls';
+
+const portBase = Number(process.env.PORT_BASE ?? 8080);
+
+export default defineConfig({
+  base: '/dashboard/',
+  cacheDir: '../.cache/vite',
+  plugins: [react()],
+  resolve: { alias: { '@': fileURLToPath(new URL('../src', import.meta.url)) } },
+  // The content security policy does not allow inlined fonts.
+  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800 },
+  server: {
+    port: getPort('dashboard', portBase),
+    strictPort: true,
+    // As in production, the API shares the dashboard's origin.
+    proxy: { '^/(?!dashboard|$)': { target: getUrl('api', portBase), ws: true } },
+  },
+});
