@@ -28,5 +28,5 @@ class Subscription(Model):
     expires_at: Mapped[datetime]
     will_renew: Mapped[bool]
     # Google issues a new purchase token for a tier change, and can still report the old as active.
-    is_replaced: Mapped[bool] = mapped_column(default=False)
+    replaced_purchase_id: Mapped[str | None]
     fetched_at: Mapped[datetime]

@@ -29,9 +29,13 @@ def get_billing_overview(organization: Organization) -> BillingOverview:
 def find_effective_subscription(org_id: UUID) -> Subscription | None:
     """Return the active subscription with the most seats, or else the last to expire."""
     active_seat_count = sa.case((Subscription.status == "active", Subscription.seat_count), else_=0)
+    successor = Subscription.__table__.alias()
+    is_replaced = sa.exists().where(
+        successor.c.org_id == org_id, successor.c.replaced_purchase_id == Subscription.purchase_id
+    )
     return db.session.scalar(
         sa.select(Subscription)
-        .where(Subscription.org_id == org_id, ~Subscription.is_replaced)
+        .where(Subscription.org_id == org_id, ~is_replaced)
         .order_by(active_seat_count.desc(), Subscription.expires_at.desc())
         .limit(1)
         .execution_options(populate_existing=True)

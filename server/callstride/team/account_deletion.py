@@ -8,6 +8,7 @@ from callstride.core.database import db
 from callstride.core.errors import ApiError
 from callstride.core.jobs import enqueue_after_commit
 from callstride.core.models import Model
+from callstride.media.storage import delete_organization_files
 from callstride.organizations.models import Member, Organization
 from callstride.organizations.versioning import update_record
 from callstride.sync.entity import PushContext
@@ -33,6 +34,7 @@ def purge_organization(org_id: UUID) -> None:
     Its blank organization and member rows remain while a token refers to them, so that each phone
     receives `access_removed` and deletes its own copy.
     """
+    delete_organization_files(org_id)
     for table in reversed(Model.metadata.sorted_tables):
         for foreign_key in table.foreign_keys:
             if foreign_key.references(Organization.__table__) and table is not Member.__table__:
