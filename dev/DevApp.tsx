@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppRoot } from '@/AppRoot';
 import type { Gateways } from '@/gateways';
 import { sqliteDatabase } from '@/gateways/device/database';
+import { createSocketPush } from '@/gateways/device/push';
 import { createSocketRealtime } from '@/gateways/device/realtime';
 
+import { fakePush } from './FakePushGateway';
 import { fakeGateways } from './gateways';
 import { createHttpConfig, followBrowserConnectivity } from './gateways/network';
 import { SystemOverlays } from './gateways/SystemOverlays';
@@ -21,6 +23,7 @@ const gateways: Gateways = {
   realtime: createSocketRealtime(getUrl('api')),
 };
 
+fakePush.upstream = createSocketPush(gateways.realtime);
 followBrowserConnectivity();
 const accountAdoption = adoptInjectedAccount(gateways);
 

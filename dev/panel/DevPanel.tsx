@@ -1,7 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { getAccount } from '@/services/account';
+import { useSessionStore } from '@/stores/session';
+
 import { PERMISSIONS, setOffline, setPermissionDenied, useDeviceStore } from '../deviceStore';
+import { fakePush } from '../FakePushGateway';
+import { endTrial } from '../stores';
 import { getUrl } from '../urls';
 import { DevButton, DevSwitch, DevText } from './controls';
 
@@ -30,10 +35,27 @@ export function DevPanel(): ReactNode {
           onChange={(isDenied) => setPermissionDenied(permission, isDenied)}
         />
       ))}
+      <DevButton
+        label="Push: new leads"
+        onPress={() => fakePush.emitMessage({ kind: 'leads_assigned', recordCount: 12 })}
+      />
+      <DevButton
+        label="Push: invoice paid"
+        onPress={() => fakePush.emitMessage({ kind: 'invoice_paid' })}
+      />
+      <DevButton label="End trial" onPress={endCurrentTrial} />
       <DevButton label="Open mailbox" onPress={() => open(`${getUrl('standIns')}/mailbox`)} />
       <DevButton label="Hide panel" onPress={() => setIsOpen(false)} />
     </View>
   );
+}
+
+async function endCurrentTrial(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
+  const { organization } = await getAccount(session.database.db, session.memberId);
+  await endTrial(getUrl('standIns'), organization.id);
+  session.requestSync();
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { signOut } from '@/stores/session';
+import { endMembership, signOut } from '@/stores/session';
 
 import { useSession } from './useSession';
 
@@ -20,7 +20,8 @@ export function useSyncTriggers(): void {
       gateways.realtime.subscribeToEvent('changed', requestSync),
       gateways.realtime.connect(token),
       syncEngine.statusStore.subscribe(({ errorCode }) => {
-        if (errorCode === 'unauthorized' || errorCode === 'access_removed') void signOut(errorCode);
+        if (errorCode === 'unauthorized') void signOut(errorCode);
+        if (errorCode === 'access_removed') void endMembership();
       }),
     ];
     return () => cleanupFunctions.forEach((cleanUp) => cleanUp());

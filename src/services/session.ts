@@ -1,6 +1,7 @@
 import { LocalDatabase } from '@/db/database';
 import { migrateDatabase } from '@/db/migrate';
 import type { ApiSchemas } from '@/domain/apiTypes';
+import { AppError, getErrorCode } from '@/domain/errors';
 import type { Gateways } from '@/gateways';
 import type { Credentials } from '@/gateways/tokenStorage';
 
@@ -8,6 +9,7 @@ import { findAccount, saveAccount } from './account';
 import { createApiClient } from './api/client';
 import type { ServiceContext } from './context';
 import { SyncEngine } from './sync/engine';
+import { listUnsentRecords, type UnsentRecord } from './unsentRecords';
 
 export interface Session extends ServiceContext {
   token: string;
@@ -61,14 +63,60 @@ export async function closeSession(session: Session): Promise<void> {
   await session.database.close();
 }
 
+/** Releases the session's resources, and leaves its credentials stored. */
+export async function stopSession({ syncEngine, database }: Session): Promise<void> {
+  syncEngine.stop();
+  await database.close();
+}
+
+/** Runs a sync cycle, and throws its error. */
+export async function requireSuccessfulSync({ syncEngine }: Session): Promise<void> {
+  await syncEngine.syncNow();
+  const { errorCode } = syncEngine.statusStore.getState();
+  if (errorCode) throw new AppError(errorCode, `Sync failed with errorCode=${errorCode}`);
+}
+
+export async function requestAccountDeletion(
+  session: Session,
+  organizationName: string | null,
+): Promise<void> {
+  await requireSuccessfulSync(session);
+  try {
+    await session.api.request('post', '/account/deletion', { body: { organizationName } });
+  } catch (error) {
+    // The retry of a request that succeeded is refused with this code.
+    if (getErrorCode(error) !== 'access_removed') throw error;
+  }
+}
+
+/** The database of `memberId` must be closed. */
+export async function readUnsentRecords(
+  gateways: Gateways,
+  memberId: string,
+): Promise<UnsentRecord[]> {
+  const database = await openMemberDatabase(gateways, memberId);
+  return listUnsentRecords(database.db).finally(() => database.close());
+}
+
+/** The database of `memberId` must be closed. */
+export async function deleteMemberData(gateways: Gateways, memberId: string): Promise<void> {
+  await gateways.media.storage.deleteDirectory(memberId);
+  await gateways.database.deleteDatabase(getDatabaseFileName(memberId));
+}
+
 export function getDatabaseFileName(memberId: string): string {
   return `${memberId}.db`;
 }
 
-async function openSession(gateways: Gateways, { token, memberId }: Credentials): Promise<Session> {
+async function openMemberDatabase(gateways: Gateways, memberId: string): Promise<LocalDatabase> {
   const connection = await gateways.database.openDatabase(getDatabaseFileName(memberId));
   const database = new LocalDatabase(connection);
   await migrateDatabase(database);
+  return database;
+}
+
+async function openSession(gateways: Gateways, { token, memberId }: Credentials): Promise<Session> {
+  const database = await openMemberDatabase(gateways, memberId);
   const api = createApiClient(gateways.http, token);
   const syncEngine = new SyncEngine({ database, api });
   return {

@@ -131,5 +131,5 @@ def _send_request(method: str, path: str) -> Response:
 def _create_session(service_account_json: str) -> Session:
     """Cached, so that requests share one access token."""
     account_info = json.loads(service_account_json)
-    credentials = Credentials.from_service_account_info(account_info, scopes=SCOPES)
-    return AuthorizedSession(credentials)
+    credentials = Credentials.from_service_account_info(account_info, scopes=SCOPES)  # type: ignore[no-untyped-call]  # google-auth lacks annotations.
+    return AuthorizedSession(credentials)  # type: ignore[no-untyped-call]  # As above.

@@ -673,7 +673,7 @@ def upgrade() -> None:
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
-        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("replaced_purchase_id", sa.Text(), nullable=True),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"],

@@ -7,11 +7,13 @@ from callstride.auth.models import AuthSession
 from callstride.auth.service import find_member_by_email
 from callstride.contacts.models import Contact
 from callstride.core.database import db
+from callstride.invoices.models import Invoice, Payment
 from callstride.organizations.models import Member, Organization
 from callstride.team.account_deletion import purge_organization
 from callstride.team.tasks import purge_deleted_organizations
 from tests.factories import ContactFactory, MemberFactory
 from tests.helpers import build_auth_headers, get_row
+from tests.invoices.factories import PaymentFactory
 
 
 @pytest.fixture
@@ -50,6 +52,26 @@ def test_purge_deletes_only_the_deleted_organization(delete_account, rep):
 
     assert db.session.scalars(sa.select(Contact.id)).all() == [foreign_contact.id]
     assert find_member_by_email(rep.email) is None
+
+
+def test_purge_deletes_invoices_and_payments(delete_account, rep):
+    PaymentFactory(invoice__owner=rep)
+
+    delete_account(organizationName="Acme Sales")
+    purge_organization(rep.org_id)
+
+    assert db.session.scalars(sa.select(Invoice.id).union(sa.select(Payment.id))).all() == []
+
+
+def test_purge_deletes_media_files(delete_account, organization, settings):
+    file_path = settings.media_directory / str(organization.id) / "asset" / "photo.jpg"
+    file_path.parent.mkdir(parents=True)
+    file_path.touch()
+
+    delete_account(organizationName="Acme Sales")
+    purge_organization(organization.id)
+
+    assert not file_path.exists()
 
 
 def test_reps_of_a_purged_organization_get_access_removed(client, delete_account, rep):

@@ -18,6 +18,7 @@ from tests.helpers import (
     pull_page,
     push_ops,
 )
+from tests.invoices.factories import InvoiceFactory, build_payment_op
 
 
 @pytest.fixture
@@ -75,6 +76,15 @@ def test_former_owner_drops_the_contact(client, assign, rep, other_rep):
 def test_offline_call_arrives_after_assignment(client, assign, rep, other_rep):
     contact = ContactFactory(owner=rep)
     op = build_op("activity", type="call", at=get_current_time().isoformat(), contactId=contact.id)
+
+    assign([contact], [other_rep])
+
+    assert push_ops(client, rep, [op])[0]["code"] == "applied"
+
+
+def test_offline_cash_arrives_after_assignment(client, assign, rep, other_rep):
+    contact = ContactFactory(owner=rep)
+    op = build_payment_op(InvoiceFactory(owner=rep, contact=contact).id, 5000)
 
     assign([contact], [other_rep])
 
