@@ -1,5 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Language } from '@/domain/apiTypes';
 import { calculateInvoiceTotals, type InvoiceLine, type PaymentMethod } from '@/domain/invoices';
 import { normalizeSearchText } from '@/domain/search';
 
@@ -68,6 +69,24 @@ export const payments = sqliteTable(
   ],
 );
 
+export const invoiceEmails = sqliteTable(
+  'invoiceEmails',
+  {
+    ...syncedColumns,
+    invoiceId: text().notNull(),
+    contactId: text().notNull(),
+    recipient: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    /** The PDF, which the sender's phone renders once the invoice has its number. */
+    mediaId: text(),
+    createdBy: text().notNull(),
+    createdAt: text().notNull(),
+    sentAt: text(),
+  },
+  (table) => [index('invoiceEmailsByInvoice').on(table.invoiceId), index('invoiceEmailsByMedia').on(table.mediaId)],
+);
+
+export type InvoiceEmail = typeof invoiceEmails.$inferSelect;
 export type Item = typeof items.$inferSelect;
 export type Invoice = typeof invoices.$inferSelect;
 export type Payment = typeof payments.$inferSelect;
@@ -89,4 +108,10 @@ export const paymentEntity = defineEntity({
   entityName: 'payment',
   table: payments,
   authorColumn: 'repId',
+});
+
+export const invoiceEmailEntity = defineEntity({
+  entityName: 'invoiceEmail',
+  table: invoiceEmails,
+  authorColumn: 'createdBy',
 });
