@@ -9,9 +9,9 @@ export type InvoiceDisplayStatus = InvoiceStatus | 'overdue' | 'overpaid';
 export const QUANTITY_DIGITS = 3;
 export const TAX_RATE_DIGITS = 4;
 
-type PricedLine = Pick<InvoiceLine, 'qty' | 'unitPriceMinor'>;
+export type PricedLine = Pick<InvoiceLine, 'qty' | 'unitPriceMinor'>;
 
-interface InvoicePricing {
+export interface InvoicePricing {
   lines: readonly PricedLine[];
   discountMinor: number;
   taxRatePct: number;

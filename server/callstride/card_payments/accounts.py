@@ -3,7 +3,11 @@
 from http import HTTPStatus
 
 from callstride.card_payments.models import ProcessorAccount
-from callstride.card_payments.processor import get_gateway, is_processor_configured, lock_processor_calls
+from callstride.card_payments.processor import (
+    get_gateway,
+    is_processor_configured,
+    lock_processor_calls,
+)
 from callstride.card_payments.schemas import CardPaymentStatus
 from callstride.core.config import get_settings
 from callstride.core.database import db

@@ -11,6 +11,7 @@ from callstride.core.database import db
 from callstride.invoices.ledger import recalculate_invoices
 from callstride.invoices.models import Invoice, Payment
 from callstride.organizations.versioning import allocate_sync_version
+from callstride.push.service import send_push_message
 
 
 def record_charge(invoice: Invoice, checkout: Checkout, charge: Charge) -> None:
@@ -24,6 +25,7 @@ def record_charge(invoice: Invoice, checkout: Checkout, charge: Charge) -> None:
         owner_id = db.session.get_one(Contact, invoice.contact_id).owner_id
         payment = Payment(rep_id=owner_id, amount_minor=charge.amount_minor, external_id=charge.id)
         _append_payment(invoice, payment, sync_version)
+        send_push_message(owner_id, "invoice_paid", record_id=invoice.id)
     if new_refund_minor:
         refund = Payment(
             rep_id=payment.rep_id, amount_minor=-new_refund_minor, reversed_payment_id=payment.id

@@ -8,7 +8,11 @@ import sqlalchemy as sa
 from callstride.card_payments.charges import record_charge
 from callstride.card_payments.gateway import CheckoutRequest
 from callstride.card_payments.models import Checkout, ProcessorAccount
-from callstride.card_payments.processor import get_gateway, is_processor_configured, lock_processor_calls
+from callstride.card_payments.processor import (
+    get_gateway,
+    is_processor_configured,
+    lock_processor_calls,
+)
 from callstride.core.bulk import match_ids
 from callstride.core.database import db
 from callstride.core.jobs import enqueue_after_commit

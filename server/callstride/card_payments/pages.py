@@ -22,7 +22,8 @@ from callstride.organizations.models import Organization
 PAY_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
+    "X-Frame-Options": "DENY",
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex",
 }

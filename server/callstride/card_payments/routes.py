@@ -5,11 +5,23 @@ from flask import redirect, request
 from werkzeug import Response
 
 from callstride.auth.guards import get_current_member, token_auth
-from callstride.card_payments.accounts import create_onboarding_url, refresh_account_status, set_account_paused
+from callstride.card_payments.accounts import (
+    create_onboarding_url,
+    refresh_account_status,
+    set_account_paused,
+)
 from callstride.card_payments.checkouts import open_checkout
 from callstride.card_payments.gateway import ProcessorError
-from callstride.card_payments.pages import find_invoice_by_token, render_message_page, render_pay_page
-from callstride.card_payments.schemas import CardPaymentPreferences, CardPaymentSetup, ProcessorOnboardingLink
+from callstride.card_payments.pages import (
+    find_invoice_by_token,
+    render_message_page,
+    render_pay_page,
+)
+from callstride.card_payments.schemas import (
+    CardPaymentPreferences,
+    CardPaymentSetup,
+    ProcessorOnboardingLink,
+)
 from callstride.card_payments.webhooks import handle_webhook
 from callstride.core.database import db
 from callstride.core.rate_limits import limiter

@@ -145,7 +145,8 @@ class StripeGateway:
         signature = headers.get("Stripe-Signature", "")
         try:
             event = self._client.construct_event(body, signature, self._webhook_secret).to_dict()
-        except (stripe.SignatureVerificationError, ValueError) as error:
+        # The library raises TypeError for a signature that is not ASCII.
+        except (stripe.SignatureVerificationError, TypeError, UnicodeDecodeError) as error:
             raise ApiError(
                 HTTPStatus.BAD_REQUEST, "invalid_signature", "Stripe-Signature is not valid"
             ) from error

@@ -3,7 +3,11 @@ from uuid import UUID
 
 from celery import shared_task
 
-from callstride.card_payments.checkouts import OPEN_CHECKOUTS, find_open_checkout, reconcile_checkout
+from callstride.card_payments.checkouts import (
+    OPEN_CHECKOUTS,
+    find_open_checkout,
+    reconcile_checkout,
+)
 from callstride.card_payments.gateway import ProcessorError
 from callstride.card_payments.models import Checkout
 from callstride.card_payments.processor import is_processor_configured

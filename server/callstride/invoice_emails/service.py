@@ -65,5 +65,7 @@ def _build_mail(email: InvoiceEmail, invoice: Invoice, pdf: MediaAsset) -> Mail:
         text="\n\n".join(text[name].format_map(values) for name in paragraph_names),
         reply_to=sender.email,
         sender_name=organization.name,
-        attachments=[MailAttachment(f"{invoice.number}.pdf", "application/pdf", get_file_path(pdf))],
+        attachments=[
+            MailAttachment(f"{invoice.number}.pdf", "application/pdf", get_file_path(pdf))
+        ],
     )

@@ -414,6 +414,48 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invoice_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_updated_at", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_invoice_emails_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_emails")),
+    )
+    op.create_index(
+        op.f("ix_invoice_emails_contact_id"), "invoice_emails", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoice_emails_created_by_created_at"),
+        "invoice_emails",
+        ["created_by", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoice_emails_media_id"), "invoice_emails", ["media_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoice_emails_org_id_sync_version_id"),
+        "invoice_emails",
+        ["org_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_table(
         "invoices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -664,6 +706,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_processed_ops")),
     )
     op.create_table(
+        "processor_accounts",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_processor_accounts_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_processor_accounts")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_processor_accounts_external_id")),
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("store", sa.Text(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
@@ -767,6 +823,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "checkouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("refunded_minor", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["invoices.id"],
+            name=op.f("fk_checkouts_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkouts")),
+    )
+    op.create_index(op.f("ix_checkouts_invoice_id"), "checkouts", ["invoice_id"], unique=False)
+    op.create_index(
+        "uq_checkouts_open_invoice_id",
+        "checkouts",
+        ["invoice_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
         "push_messages",

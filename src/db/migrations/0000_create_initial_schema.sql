@@ -141,6 +141,21 @@ CREATE TABLE `dncEntries` (
 --> statement-breakpoint
 CREATE INDEX `dncEntriesByPhone` ON `dncEntries` (`phone`);--> statement-breakpoint
 CREATE INDEX `dncEntriesByDate` ON `dncEntries` (`addedAt`,`phone`,`addedBy`,`searchText`);--> statement-breakpoint
+CREATE TABLE `invoiceEmails` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` text NOT NULL,
+	`invoiceId` text NOT NULL,
+	`contactId` text NOT NULL,
+	`recipient` text NOT NULL,
+	`language` text NOT NULL,
+	`mediaId` text,
+	`createdBy` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`sentAt` text
+);
+--> statement-breakpoint
+CREATE INDEX `invoiceEmailsByInvoice` ON `invoiceEmails` (`invoiceId`);--> statement-breakpoint
+CREATE INDEX `invoiceEmailsByMedia` ON `invoiceEmails` (`mediaId`);--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -192,6 +207,10 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `paymentsByInvoice` ON `payments` (`invoiceId`,`amountMinor`);--> statement-breakpoint
 CREATE INDEX `paymentsByRep` ON `payments` (`repId`,`at`);--> statement-breakpoint
+CREATE TABLE `pendingInvoiceShares` (
+	`invoiceId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contactLists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,

@@ -83,8 +83,16 @@ export const invoiceEmails = sqliteTable(
     createdAt: text().notNull(),
     sentAt: text(),
   },
-  (table) => [index('invoiceEmailsByInvoice').on(table.invoiceId), index('invoiceEmailsByMedia').on(table.mediaId)],
+  (table) => [
+    index('invoiceEmailsByInvoice').on(table.invoiceId),
+    index('invoiceEmailsByMedia').on(table.mediaId),
+  ],
 );
+
+/** Invoices whose PDF the user asked to share before they had a number. Local only. */
+export const pendingInvoiceShares = sqliteTable('pendingInvoiceShares', {
+  invoiceId: text().primaryKey(),
+});
 
 export type InvoiceEmail = typeof invoiceEmails.$inferSelect;
 export type Item = typeof items.$inferSelect;

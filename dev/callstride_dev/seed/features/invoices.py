@@ -24,7 +24,19 @@ ITEMS = [
 ]
 # Age in days and paid percentage of each member's invoices. None marks a draft.
 INVOICE_PLANS = [
-    (41, 100), (33, 0), (27, 100), (24, 100), (20, 50), (16, 100), (12, 100), (9, 0), (6, 100), (3, 40), (1, 0), (0, 100), (0, None),
+    (41, 100),
+    (33, 0),
+    (27, 100),
+    (24, 100),
+    (20, 50),
+    (16, 100),
+    (12, 100),
+    (9, 0),
+    (6, 100),
+    (3, 40),
+    (1, 0),
+    (0, 100),
+    (0, None),
 ]
 PAYMENT_TERM = timedelta(days=14)
 
@@ -54,7 +66,9 @@ def seed_feature(company: Company) -> None:
     recalculate_invoices(invoice_ids, sync_version=1)
 
 
-def _add_draft(company: Company, contact: Contact, items: list[Item], created_at: datetime) -> Invoice:
+def _add_draft(
+    company: Company, contact: Contact, items: list[Item], created_at: datetime
+) -> Invoice:
     random = company.random
     tax_rate_pct = random.choice(items).tax_rate_pct
     candidates = [item for item in items if item.tax_rate_pct == tax_rate_pct]
@@ -92,7 +106,12 @@ def _issue_invoice(company: Company, invoice: Invoice, paid_pct: int) -> None:
     paid_at = issued_at + (company.now - issued_at) * company.random.uniform(0, 0.4)
     method = company.random.choice(["card", "card", "cash", "check"])
     company.add_record(
-        Payment, invoice_id=invoice.id, amount_minor=amount_minor, method=method, at=paid_at, **parties
+        Payment,
+        invoice_id=invoice.id,
+        amount_minor=amount_minor,
+        method=method,
+        at=paid_at,
+        **parties,
     )
     paid_meta = {"event": f"{method}PaymentReceived", "amountMinor": amount_minor}
     company.add_record(Activity, type="payment", at=paid_at, meta=paid_meta, **parties)

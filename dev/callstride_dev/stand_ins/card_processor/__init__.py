@@ -6,7 +6,12 @@ from flask import Flask
 from callstride_dev.stand_ins import StandInContext
 from callstride_dev.stand_ins.card_processor.api import create_api_blueprint
 from callstride_dev.stand_ins.card_processor.pages import create_pages_blueprint
-from callstride_dev.stand_ins.card_processor.processor import SECRET_KEY, WEBHOOK_SECRET, Processor, Webhook
+from callstride_dev.stand_ins.card_processor.processor import (
+    SECRET_KEY,
+    WEBHOOK_SECRET,
+    Processor,
+    Webhook,
+)
 
 URL_PREFIX = "/card-processor"
 

@@ -6,7 +6,13 @@ from flask import Blueprint, abort, make_response, request, url_for
 from stripe.params.checkout import SessionCreateParams
 from stripe.params.v2.core import AccountCreateParams, AccountLinkCreateParams
 
-from callstride_dev.stand_ins.card_processor.processor import SECRET_KEY, JsonObject, Processor, Session, create_id
+from callstride_dev.stand_ins.card_processor.processor import (
+    SECRET_KEY,
+    JsonObject,
+    Processor,
+    Session,
+    create_id,
+)
 
 MIN_AMOUNT = 50
 MAX_AMOUNT = 99_999_999

@@ -80,7 +80,9 @@ class Processor:
 
     def pay_session(self, session: Session) -> None:
         session.status = "complete"
-        self.emit_event("checkout.session.completed", session.account_id, session.serialize_session())
+        self.emit_event(
+            "checkout.session.completed", session.account_id, session.serialize_session()
+        )
 
     def refund_session(self, session: Session, amount: int) -> None:
         session.refunded_amount = min(session.refunded_amount + amount, session.amount)
