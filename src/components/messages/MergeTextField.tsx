@@ -30,7 +30,7 @@ export function MergeTextField<Values extends FieldValues>({
   const { t } = useTranslation();
   const { ref, value, error, onChange, onBlur } = useField({ control, name });
   const text: string = value;
-  const selectionRef = useRef({ start: text.length, end: text.length });
+  const selectionRef = useRef({ start: Infinity, end: Infinity });
   const unknownPlaceholder = findUnknownPlaceholder(text);
 
   function insertField(field: MergeField): void {
