@@ -2,10 +2,10 @@ import { getFullName } from './contacts';
 
 export const MERGE_FIELDS = [
   'firstName',
-  'lastName',
-  'fullName',
   'company',
   'city',
+  'lastName',
+  'fullName',
   'myName',
   'myCompany',
 ] as const;

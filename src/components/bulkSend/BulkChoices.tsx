@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type Channel, CHANNELS } from '@/domain/messages';
 import { useContactLists } from '@/hooks/useLists';
 import { useAccount } from '@/hooks/useSession';
+import { useIsDownloading } from '@/hooks/useSync';
 import { useTemplates } from '@/hooks/useTemplates';
 
 import { Button, Notice } from '../common';
@@ -24,6 +25,7 @@ interface BulkChoicesProps {
 export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
   const { t } = useTranslation();
   const { organization, isManager } = useAccount();
+  const isDownloading = useIsDownloading();
   const lists = useContactLists().data;
   const templates = useTemplates(values.channel).data;
   const needsPostalAddress = values.channel === 'email' && !organization.postalAddress;
@@ -34,7 +36,7 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
   }));
   return (
     <FormSection title={t('bulkSend.choicesSection')}>
-      {lists?.length === 0 ? (
+      {lists?.length === 0 && !isDownloading ? (
         <SetupNotice
           message={t('bulkSend.noLists')}
           label={t('bulkSend.createList')}
@@ -55,7 +57,7 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
         value={values.channel}
         onChange={(channel) => onChange({ ...values, channel, templateId: null })}
       />
-      {templates?.length === 0 ? (
+      {templates?.length === 0 && !isDownloading ? (
         <SetupNotice
           message={t('bulkSend.noTemplates')}
           label={t('templates.write')}

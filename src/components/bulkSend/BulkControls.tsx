@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import type { BulkTextRunner } from '@/hooks/useBulkTextRunner';
+import { useCountdown } from '@/hooks/useCountdown';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { BulkProgress } from '@/services/messages/bulkQueries';
 import { setBulkSendStatus } from '@/services/messages/bulkSends';
 
 import { Button, ConfirmDialog, Row } from '../common';
+
+const COUNTDOWN_SECONDS = 3;
 
 export function BulkControls({
   bulkSend,
@@ -25,18 +28,7 @@ export function BulkControls({
   if (bulkSend.status === 'canceled' || bulkSend.counts.queued === 0) {
     return <Button label={t('common.done')} onPress={router.back} />;
   }
-  if (runner.remainingSeconds !== null) {
-    return (
-      <Row gap={8}>
-        <Button variant="outline" icon="pause" label={t('bulkSend.pause')} onPress={runner.pause} />
-        <Button
-          fill
-          label={t('bulkSend.countdown', { seconds: runner.remainingSeconds })}
-          onPress={runner.sendNow}
-        />
-      </Row>
-    );
-  }
+  if (runner.isCountingDown) return <CountdownControls runner={runner} />;
   return (
     <Row gap={8}>
       <Button variant="outline" label={t('common.cancel')} onPress={cancelDialog.open} />
@@ -65,6 +57,17 @@ export function BulkControls({
         onConfirm={() => setStatus.run({ bulkSend, status: 'canceled' })}
         onClose={cancelDialog.close}
       />
+    </Row>
+  );
+}
+
+function CountdownControls({ runner }: { runner: BulkTextRunner }): ReactNode {
+  const { t } = useTranslation();
+  const seconds = useCountdown(COUNTDOWN_SECONDS, runner.sendNow);
+  return (
+    <Row gap={8}>
+      <Button variant="outline" icon="pause" label={t('bulkSend.pause')} onPress={runner.pause} />
+      <Button fill label={t('bulkSend.countdown', { seconds })} onPress={runner.sendNow} />
     </Row>
   );
 }

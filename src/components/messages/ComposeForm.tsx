@@ -9,6 +9,7 @@ import { buildMergeValues } from '@/domain/mergeFields';
 import { messageFormSchema, type MessageFormValues } from '@/domain/messageForms';
 import { isSentAsLink, mergeMessage, type Message } from '@/domain/messages';
 import { isCallable } from '@/domain/phoneNumbers';
+import { MAX_LONG_TEXT_LENGTH } from '@/domain/validation';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
@@ -69,7 +70,7 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
       saveLabel={t(isEmail ? 'messages.sendEmail' : 'messages.sendText')}
       isDirty={formState.isDirty}
       isSaving={send.isPending}
-      onSave={handleSubmit(() => send.run({ contactId: contact.id, phone, message }))}
+      onSave={handleSubmit((values) => send.run({ contactId: contact.id, phone, message: values }))}
     >
       <RowGroup>
         <ListRow
@@ -98,6 +99,7 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
             name="body"
             label={t('messages.body')}
             hint={isEmail ? t('messages.replyHint') : undefined}
+            maxLength={MAX_LONG_TEXT_LENGTH}
             multiline
           />
           {!isEmail && <SegmentCount message={message} />}

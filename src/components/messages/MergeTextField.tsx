@@ -9,6 +9,8 @@ import {
   MERGE_FIELDS,
   type MergeField,
 } from '@/domain/mergeFields';
+import { MAX_LONG_TEXT_LENGTH } from '@/domain/validation';
+import { GUTTER } from '@/theme/tokens';
 
 import { TextInput } from '../common';
 import { Chip, type ControlProps, Field, type FieldProps, useField } from '../form';
@@ -18,7 +20,7 @@ interface MergeTextFieldProps extends Omit<FieldProps, 'error'> {
   multiline?: boolean;
 }
 
-/** A text field with chips that insert a merge field at the caret. */
+/** A text field with chips that insert a merge field at the caret. It belongs in a Card. */
 export function MergeTextField<Values extends FieldValues>({
   control,
   name,
@@ -54,6 +56,7 @@ export function MergeTextField<Values extends FieldValues>({
         value={text}
         placeholder={placeholder}
         multiline={multiline}
+        maxLength={MAX_LONG_TEXT_LENGTH}
         isInvalid={Boolean(unknownPlaceholder ?? error)}
         onChangeText={onChange}
         onSelectionChange={({ nativeEvent }) => (selectionRef.current = nativeEvent.selection)}
@@ -64,7 +67,8 @@ export function MergeTextField<Values extends FieldValues>({
         aria-label={t('templates.insertField')}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingVertical: 2 }}
+        style={{ marginHorizontal: -GUTTER }}
+        contentContainerStyle={{ gap: 8, paddingVertical: 2, paddingHorizontal: GUTTER }}
       >
         {MERGE_FIELDS.map((field) => (
           <Chip

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { buildFullBody, type Message } from '@/domain/messages';
 import { analyzeSms, MAX_SMS_SEGMENT_COUNT } from '@/domain/sms';
+import { RADII } from '@/theme/tokens';
 
-import { Column, Pill, Row, Text } from '../common';
+import { Card, Column, Pill, Row, Text } from '../common';
 
 export function SegmentCount({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +27,16 @@ export function SegmentCount({ message }: { message: Message }): ReactNode {
         />
       </Row>
       {ucs2Character !== undefined && (
-        <Text variant="secondary" color="warning">
-          {t('messages.ucs2Warning', { character: ucs2Character })}
-        </Text>
+        <Row gap={8} accessible>
+          <Card padding={4} style={{ minWidth: 40, borderRadius: RADII.pill }}>
+            <Text variant="title" align="center">
+              {ucs2Character}
+            </Text>
+          </Card>
+          <Text variant="secondary" color="warning" fill>
+            {t('messages.ucs2Warning')}
+          </Text>
+        </Row>
       )}
     </Column>
   );

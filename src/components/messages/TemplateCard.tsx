@@ -29,7 +29,7 @@ export function TemplateCard({ template, values, onPress }: TemplateCardProps): 
               {t(`channels.${template.channel}`)}
             </Text>
           </Row>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={3}>
             {mergeText(template.subject ?? template.body, values)}
           </Text>
         </Column>

@@ -36,7 +36,7 @@ function BulkProgressView({
   const recipients = usePagedLocalQuery(['bulkRecipients', bulkSend.id], (db, limit) =>
     listBulkRecipients(db, bulkSend, limit),
   );
-  const isTexting = runner.isComposing || runner.remainingSeconds !== null;
+  const isTexting = runner.isComposing || runner.isCountingDown;
   return (
     <Screen
       header={<Header title={bulkSend.templateName} subtitle={bulkSend.listName} />}
