@@ -14,14 +14,14 @@ interface ActiveCall {
 const useActiveCall = create<{ call: ActiveCall | null }>(() => ({ call: null }));
 
 export const fakeDialer: DialerGateway = {
-  async placeCall(phone) {
-    const result = await new Promise<HandOffResult>((resolve) =>
-      useActiveCall.setState({ call: { phone, resolve } }),
-    );
-    useActiveCall.setState({ call: null });
-    return result;
-  },
+  placeCall: (phone) =>
+    new Promise((resolve) => useActiveCall.setState({ call: { phone, resolve } })),
 };
+
+function endCall(result: HandOffResult): void {
+  useActiveCall.getState().call?.resolve(result);
+  useActiveCall.setState({ call: null });
+}
 
 export function FakeCallScreen(): ReactNode {
   const { call } = useActiveCall();
@@ -32,8 +32,8 @@ export function FakeCallScreen(): ReactNode {
           <DevText>Simulated call</DevText>
           <DevText size={28}>{call.phone}</DevText>
         </View>
-        <DevButton label="Decline the call prompt" onPress={() => call.resolve('cancelled')} />
-        <DevButton label="End call" color="#DC2626" onPress={() => call.resolve('returned')} />
+        <DevButton label="Decline the call prompt" onPress={() => endCall('cancelled')} />
+        <DevButton label="End call" color="#DC2626" onPress={() => endCall('returned')} />
       </View>
     )
   );

@@ -6,6 +6,7 @@ import { campaigns, type Contact, type PendingCall, pendingCalls } from '@/db/sc
 import { isWithinCallingHours } from '@/domain/callingHours';
 import type { DialMode } from '@/domain/campaigns';
 import { getDisplayName } from '@/domain/contacts';
+import type { DialerState } from '@/domain/dialer';
 import { AppError } from '@/domain/errors';
 import { isCallable } from '@/domain/phoneNumbers';
 import type { DialerGateway, HandOffResult } from '@/gateways/dialer';
@@ -23,6 +24,8 @@ export interface CallRequest {
   /** Defaults to the contact's first callable number. */
   phone?: string;
   campaignId?: string;
+  /** Without it, a campaign call to anyone but the contact at the cursor is refused. */
+  isRetry?: boolean;
   /** Without it, a campaign call outside calling hours is refused. */
   isAllowedOutsideHours?: boolean;
 }
@@ -78,7 +81,13 @@ export async function createPendingCall(
       throw new AppError('call_pending', `callId=${previousCall.id} has no outcome`);
     const call = { ...buildCallFields(action, contact, request), id: context.createId() };
     if (request.campaignId) {
-      await prepareCampaign(action, request.campaignId, contact);
+      const { queue, cursor } = await prepareCampaign(action, request.campaignId, contact);
+      if (queue[cursor] !== contact.id && !request.isRetry) {
+        throw new AppError(
+          'contact_not_next',
+          `contactId=${contact.id} is not at cursor=${cursor}`,
+        );
+      }
       if (call.isOutsideHours && !request.isAllowedOutsideHours) {
         throw new AppError(
           'outside_calling_hours',
@@ -131,7 +140,7 @@ async function prepareCampaign(
   action: Action,
   campaignId: string,
   contact: Contact,
-): Promise<void> {
+): Promise<DialerState> {
   const campaign = await getCampaign(action.db, campaignId);
   const memberId = action.account.member.id;
   if (campaign.status === 'draft' || campaign.status === 'paused') {
@@ -146,5 +155,5 @@ async function prepareCampaign(
       `memberId=${memberId} does not own campaignId=${campaignId} and contactId=${contact.id}`,
     );
   }
-  await applyDialerEvent(action, campaign, { type: 'skip', contactIds: [] });
+  return applyDialerEvent(action, campaign, { type: 'skip', contactIds: [] });
 }

@@ -47,14 +47,12 @@ export async function findDialerView(db: Db, campaignId: string): Promise<Dialer
       ? campaign.queue.indexOf(pendingCall.contactId)
       : campaign.cursor + (await listLeadingExcludedIds(db, campaign)).length;
   const contactId = campaign.queue[queueIndex];
-  return {
-    campaign,
-    queueIndex,
-    contact: contactId ? await findContact(db, contactId) : null,
-    history: contactId ? await listHistory(db, contactId) : [],
-    pendingCall,
-    lastCall: await findLastCall(db, campaign),
-  };
+  const [contact, history, lastCall] = await Promise.all([
+    contactId ? findContact(db, contactId) : null,
+    contactId ? listHistory(db, contactId) : [],
+    findLastCall(db, campaign),
+  ]);
+  return { campaign, queueIndex, contact, history, pendingCall, lastCall };
 }
 
 /** Skips `contactId`. Without one, it skips only the contacts that can no longer be called. */

@@ -5,15 +5,15 @@ import { resetOnSessionChange } from './session';
 interface CallState {
   /** Whether the pending call's outcome sheet is closed. After a restart it opens. */
   isSheetHidden: boolean;
-  /** The campaign whose next contact is dialed after a countdown. */
-  countdownCampaignId: string | null;
+  /** Set by an outcome after which the campaign's next contact is dialed automatically. */
+  countdown: { campaignId: string; previousContactId: string } | null;
   /** The logged call whose outcome is being corrected. */
   correctedCallId: string | null;
 }
 
 export const useCallStore = create<CallState>(() => ({
   isSheetHidden: false,
-  countdownCampaignId: null,
+  countdown: null,
   correctedCallId: null,
 }));
 
@@ -27,12 +27,12 @@ export function hideOutcomeSheet(): void {
   useCallStore.setState({ isSheetHidden: true });
 }
 
-export function setCountdownCampaign(countdownCampaignId: string | null): void {
-  useCallStore.setState({ countdownCampaignId });
+export function startCountdown(campaignId: string, previousContactId: string): void {
+  useCallStore.setState({ countdown: { campaignId, previousContactId } });
 }
 
 export function cancelCountdown(): void {
-  setCountdownCampaign(null);
+  useCallStore.setState({ countdown: null });
 }
 
 export function setCorrectedCall(correctedCallId: string | null): void {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import type { Hue } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
 
-import { Dot, Row, Text } from '../common';
+import { Row, Text } from '../common';
 
 export function CountRow({
   label,
@@ -14,10 +16,11 @@ export function CountRow({
   count: number;
   hue: Hue;
 }): ReactNode {
+  const { hues } = useTheme();
   const formattedCount = useFormat().formatNumber(count);
   return (
     <Row gap={12} accessible aria-label={`${label}: ${formattedCount}`}>
-      <Dot hue={hue} size={10} />
+      <View style={{ width: 10, height: 10, borderRadius: 3, backgroundColor: hues[hue].fill }} />
       <Text color="textSecondary" fill>
         {label}
       </Text>

@@ -34,7 +34,11 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
   const campaignCall = useCampaignCall(campaignId);
   const sendTemplate = useSendTemplate();
   const templateSheet = useDisclosure();
-  const isCountdownArmed = useCallStore((state) => state.countdownCampaignId === campaignId);
+  // Until it is read again after an outcome, `view` still holds the previous contact.
+  const hasCountdown = useCallStore(
+    ({ countdown }) =>
+      countdown?.campaignId === campaignId && countdown.previousContactId !== contact?.id,
+  );
   const [selectedPhone, setSelectedPhone] = useState('');
   const phones = contact?.phones.filter(isCallable) ?? [];
   const phoneIndex = Math.max(phones.indexOf(selectedPhone), 0);
@@ -61,13 +65,17 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
             sendTemplate.run({ templateId, contactId: lastCall.contact.id, campaignId })
           }
           onRetry={(retryPhone) =>
-            campaignCall.placeCall({ contactId: lastCall.contact.id, phone: retryPhone })
+            campaignCall.placeCall({
+              contactId: lastCall.contact.id,
+              phone: retryPhone,
+              isRetry: true,
+            })
           }
         />
       )}
       <CallControls
         view={view}
-        hasCountdown={isCountdownArmed && isFocused && !sendTemplate.isPending}
+        hasCountdown={hasCountdown && isFocused && !sendTemplate.isPending}
         onCall={() => contact && campaignCall.placeCall({ contactId: contact.id, phone })}
       />
       {!contact && !pendingCall && <Button label={t('common.done')} onPress={router.back} />}

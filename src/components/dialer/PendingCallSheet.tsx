@@ -8,12 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useGateways } from '@/hooks/useGateways';
 import { logCallOutcome } from '@/services/callOutcomes';
 import { discardPendingCall, getDurationSeconds, type PendingCallWithMode } from '@/services/calls';
-import {
-  hideOutcomeSheet,
-  setCorrectedCall,
-  setCountdownCampaign,
-  useCallStore,
-} from '@/stores/call';
+import { hideOutcomeSheet, setCorrectedCall, startCountdown, useCallStore } from '@/stores/call';
 
 import { Button } from '../common';
 import { OutcomeSheet } from './OutcomeSheet';
@@ -28,8 +23,10 @@ export function PendingCallSheet({ call }: { call: PendingCallWithMode }): React
     onSuccess(result) {
       if (!result) return;
       system.playSuccessHaptic();
-      if (result.hasCountdown) setCountdownCampaign(call.campaignId);
-      if (call.campaignId) return;
+      if (call.campaignId) {
+        if (result.hasCountdown) startCountdown(call.campaignId, call.contactId);
+        return;
+      }
       showToast('success', t('dialer.logged'), {
         label: t('dialer.change'),
         onPress: () => setCorrectedCall(call.id),

@@ -93,10 +93,20 @@ test('a deleted list and template do not break a campaign', async () => {
 test('a second call to the previous contact does not advance the queue', async () => {
   const { session, db } = await createCampaignDevice();
   await logCall(session, 'lead-1', { outcome: 'no_answer' });
+  const call = await createPendingCall(session, { contactId: 'lead-1', campaignId, isRetry: true });
 
-  await logCall(session, 'lead-1');
+  await logCallOutcome(session, { callId: call.id, outcome: 'connected', note: '' });
 
   expect((await getCampaign(db, campaignId)).cursor).toBe(1);
+});
+
+test('an outdated screen cannot dial the previous contact again', async () => {
+  const { session } = await createCampaignDevice();
+  await logCall(session, 'lead-1');
+
+  await expect(
+    createPendingCall(session, { contactId: 'lead-1', campaignId }),
+  ).rejects.toMatchObject({ code: 'contact_not_next' });
 });
 
 test.each<[HandOffResult, object | null]>([

@@ -106,7 +106,7 @@ test('Prospecting saves the stage and the follow-up task', async () => {
   const { db } = await renderDialer({ mode: 'prospecting' });
   await pressButtons('Call', 'End call', 'Connected');
 
-  await pressControl('Next week', 'radio');
+  await pressControl('Next Monday', 'radio');
   await pressButtons('Prospect');
 
   await screen.findByText('2/2');
@@ -146,7 +146,7 @@ test('outside a campaign, a dismissed sheet reopens and schedules a callback', a
   const { db } = await renderApp('/contacts/lead-1', { records: { contact: [buildLead(1)] } });
   await pressButtons('Call', 'End call', 'Close');
 
-  await pressButtons('Log your call with Lead 1', 'Callback', 'Next week');
+  await pressButtons('Log your call with Lead 1', 'Callback', 'Next Monday');
 
   await screen.findByText('Call logged');
   expect(await db.select().from(tasks)).toMatchObject([{ title: 'Call Lead 1 back' }]);
