@@ -1,5 +1,7 @@
 import { type Contact, contactEntity } from '@/db/schema';
 import type { OpPayload } from '@/domain/apiTypes';
+import { pickChangedFields } from '@/domain/collections';
+import { buildEditActivities } from '@/domain/contactActivities';
 import type { ContactDetails } from '@/domain/contactForm';
 import { getFullName } from '@/domain/contacts';
 
@@ -35,16 +37,10 @@ export async function applyContactEdit(
   contact: Contact,
   fields: OpPayload<'contact'>,
 ): Promise<void> {
-  const contactId = contact.id;
-  const changedFields = action.updateRecord(contactEntity, contact, fields);
-  if (fields.stage && changedFields.includes('stage')) {
-    const meta = { from: contact.stage, to: fields.stage };
-    action.logActivity({ type: 'stage_change', contactId, meta });
-  }
-  if (changedFields.some((fieldName) => fieldName !== 'stage')) {
-    action.logActivity({ type: 'edit', contactId, meta: { event: 'contactEdited' } });
-  }
-  if (changedFields.includes('address') || changedFields.includes('city')) {
+  const changedFields = pickChangedFields(contact, fields);
+  action.updateRecord(contactEntity, contact, changedFields);
+  for (const activity of buildEditActivities(contact, changedFields)) action.logActivity(activity);
+  if ('address' in changedFields || 'city' in changedFields) {
     action.setDerivedFields(contactEntity, contact, {
       lat: null,
       lng: null,

@@ -75,6 +75,9 @@ class Gazetteer:
                 or any(is_within_town(postal_code, town) for town in towns)
             ):
                 return _build_postal_localities(parsed, candidate, postal_code)
+            if candidate.is_inferred:
+                # Many villages have a common word as their name: "12 Main St North".
+                towns = [town for town in towns if town.population]
             if towns and candidate.is_delimited:
                 localities = _build_town_localities(parsed, candidate, towns)
                 if localities and postal_code:
@@ -88,7 +91,7 @@ class Gazetteer:
         is_certain = parsed.region or not parsed.segments or has_digit(parsed.segments[-1])
         if not postal_code or parsed.requires_town or not is_certain:
             return []
-        candidate = TownCandidate("", parsed.segments, parsed.postal_code_keys, is_delimited=True)
+        candidate = TownCandidate("", parsed.segments, parsed.postal_code_keys)
         return _build_postal_localities(parsed, candidate, postal_code)
 
     def _find_postal_code(self, country: str, keys: Sequence[str]) -> PostalCode | None:

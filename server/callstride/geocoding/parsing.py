@@ -20,6 +20,7 @@ from callstride.geocoding.tokens import (
 )
 
 LARGE_TOWN_POPULATION = 100_000
+CITY_STATES = {"GI", "HK", "MC", "MO", "SG"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,7 +29,9 @@ class TownCandidate:
     street_segments: Segments
     postal_code_keys: tuple[str, ...]
     # False if the name could be the end of the street, as in "12 Sam Houston".
-    is_delimited: bool
+    is_delimited: bool = True
+    # True if only a word such as "St" delimits the name, which may then continue the street.
+    is_inferred: bool = False
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -62,12 +65,15 @@ def iterate_town_candidates(parsed: ParsedAddress) -> Iterator[TownCandidate]:
         if not keys and not is_whole_segment:
             street_segments, keys = extract_postal_code(preceding)
         follows_postal_code = bool(street_segments) and street_segments != preceding
-        is_delimited = (
-            is_whole_segment
-            or follows_postal_code
-            or _is_complete_street(preceding[-1], parsed.is_region_certain)
+        is_separate = is_whole_segment or follows_postal_code
+        yield TownCandidate(
+            name_key,
+            street_segments,
+            keys,
+            is_delimited=is_separate
+            or _is_complete_street(preceding[-1], parsed.is_region_certain),
+            is_inferred=not (is_separate or parsed.region),
         )
-        yield TownCandidate(name_key, street_segments, keys, is_delimited)
 
 
 def _is_complete_street(tokens: Tokens, is_region_certain: bool) -> bool:
@@ -94,8 +100,9 @@ def _parse_country(segments: Segments, home_country: str) -> Iterator[ParsedAddr
         if country:
             parsed = ParsedAddress(country=country, segments=preceding, is_country_stated=True)
             yield from _parse_region(parsed)
-            # A country's name can also be its capital (Singapore) or end a region (New Mexico).
-            yield replace(parsed, segments=segments, min_town_population=LARGE_TOWN_POPULATION)
+            if country in CITY_STATES:
+                yield replace(parsed, segments=segments)
+            # A country's name can also be, or end, a region's name (Georgia, New Mexico).
             yield from (parsed for parsed in domestic_parses if parsed.region)
             return
     yield from domestic_parses

@@ -9,30 +9,32 @@ from callstride.geocoding.distance import Coordinates, build_bounding_box, calcu
 from callstride.geocoding.models import AddressPoint, PostalCode, Town
 
 ADDRESS_RADIUS_M = 75
-POSTAL_CODE_RADIUS_M = 5_000
-TOWN_SEARCH_RADIUS_M = 50_000
+URBAN_RADIUS_M = 5_000
+RURAL_RADIUS_M = 50_000
 
 RowT = TypeVar("RowT", AddressPoint, PostalCode, Town)
 
 
 class ReverseResult(NamedTuple):
     address: str
-    is_approximate: bool
+    is_approximate: bool = True
 
 
 def reverse_geocode(position: Coordinates) -> ReverseResult | None:
     """Return the street address at `position`, or else the name of the nearest town."""
     if point := _find_nearest_row(AddressPoint, position, ADDRESS_RADIUS_M):
         return ReverseResult(point.label, is_approximate=False)
-    # In a large city a suburb's center can be the nearest, while the ZIP code names the city.
-    is_zip_code = PostalCode.country == "US"
-    code = _find_nearest_row(PostalCode, position, POSTAL_CODE_RADIUS_M, is_zip_code)
-    town = _find_nearest_row(Town, position, TOWN_SEARCH_RADIUS_M, ~Town.is_alias)
+    # Rows without a population come from postal data, which also names landmarks and districts.
+    city = _find_nearest_row(Town, position, URBAN_RADIUS_M, ~Town.is_alias, Town.population > 0)
+    town = city or _find_nearest_row(Town, position, RURAL_RADIUS_M, ~Town.is_alias)
     if town is None:
         return None
-    if code and code.country == town.country:
-        return ReverseResult(format_town(code.town_name, code.region, code.country), True)
-    return ReverseResult(format_town(town.name, town.region, town.country), True)
+    # In a large city a suburb's center can be the nearest, while the ZIP code names the city.
+    if town.country == "US" and (
+        code := _find_nearest_row(PostalCode, position, URBAN_RADIUS_M, PostalCode.country == "US")
+    ):
+        return ReverseResult(format_town(code.town_name, code.region, code.country))
+    return ReverseResult(format_town(town.name, town.region, town.country))
 
 
 def _find_nearest_row(

@@ -55,8 +55,9 @@ ORDINAL_ENDING_PATTERN = re.compile(r"(?<=[0-9])(?:st|nd|rd|th)\b")
 COMPOUND_TYPE_PATTERN = re.compile(r"\B(?=str(?:asse)?\b)")
 FRACTION_PATTERN = re.compile(r"(?<=[0-9])(?:\.5\b|[ -]1/2\b| ?½)")
 UNIT_PATTERN = re.compile(
-    r"(?:\b(?:apartment|apt|bldg|box|building|flat|floor|room|ste|suite|unit)\b\.? ?#?|#) ?"
-    r"([a-z]?-?[0-9][\w-]*|[a-z])\b|\b[0-9]+(?:st|nd|rd|th) floor\b",
+    r"(?:\b(?:apartment|apt|bldg|box|building|flat|floor|lot|room|space|spc|ste|suite|unit)\b"
+    r"\.? ?#?|#) ?([a-z]{0,2}-?[0-9][\w-]*|[a-z]|(?<=#)[a-z]{2})\b"
+    r"|\b[0-9]+(?:st|nd|rd|th) floor\b",
     re.IGNORECASE,
 )
 

@@ -10,6 +10,7 @@ import { RepFilter } from '@/components/reports/RepFilter';
 import { ReportScroll } from '@/components/reports/ReportScroll';
 import type { PeriodSelection } from '@/domain/periods';
 import { useCachedReport } from '@/hooks/useCachedReport';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAccount } from '@/hooks/useSession';
 import { fetchActivityReport } from '@/services/reports';
 
@@ -19,6 +20,8 @@ export default function ReportsScreen(): ReactNode {
   const params = useLocalSearchParams<{ repId?: string }>();
   const [repId, setRepId] = useState((isManager && params.repId) || null);
   const [selection, setSelection] = useState<PeriodSelection>('week');
+  const outcomeTable = useDisclosure();
+  const activityTable = useDisclosure();
   const query = useCachedReport(['activity', repId], selection, (session, period) =>
     fetchActivityReport(session, period, repId),
   );
@@ -39,7 +42,13 @@ export default function ReportsScreen(): ReactNode {
   return (
     <Screen header={header}>
       <ReportScroll query={query} skeleton={skeleton}>
-        {(report) => <ActivityReportView report={report} />}
+        {(report) => (
+          <ActivityReportView
+            report={report}
+            outcomeTable={outcomeTable}
+            activityTable={activityTable}
+          />
+        )}
       </ReportScroll>
     </Screen>
   );

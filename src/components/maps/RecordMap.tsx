@@ -55,7 +55,7 @@ export function RecordMap<Row extends Coordinates & { id: string }>({
         isDisabled={selectedIndex === 0}
         onPress={() => focusRow(selectedIndex - 1)}
       />
-      <Text variant="secondary" weight="semibold" isNumeric>
+      <Text variant="secondary" weight="semibold">
         {formatCount(rows.length)}
       </Text>
       <IconButton

@@ -10,13 +10,25 @@ import {
   rankByProductivity,
   sumCounts,
 } from '@/domain/reports';
+import type { Disclosure } from '@/hooks/useDisclosure';
 import { ACTIVITY_GROUP_HUES, OUTCOME_HUES } from '@/theme/hues';
 
 import { RowGroup, Section } from '../common';
 import { ChartCard } from './ChartCard';
 import { ProductivityRow } from './ProductivityRow';
 
-export function ActivityReportView({ report }: { report: ActivityReport }): ReactNode {
+interface ActivityReportViewProps {
+  report: ActivityReport;
+  /** The caller holds these, so that a table stays open while another period loads. */
+  outcomeTable: Disclosure;
+  activityTable: Disclosure;
+}
+
+export function ActivityReportView({
+  report,
+  outcomeTable,
+  activityTable,
+}: ActivityReportViewProps): ReactNode {
   const { t } = useTranslation();
   const outcomeSlices = buildOutcomeSlices(report).map((slice) => ({
     ...slice,
@@ -39,6 +51,7 @@ export function ActivityReportView({ report }: { report: ActivityReport }): Reac
         tableHeading={t('reports.outcomeColumn')}
         emptyMessage={t('reports.noCalls')}
         slices={outcomeSlices}
+        table={outcomeTable}
       />
       <Section title={t('reports.productivity')}>
         <RowGroup>
@@ -53,6 +66,7 @@ export function ActivityReportView({ report }: { report: ActivityReport }): Reac
         tableHeading={t('reports.activityColumn')}
         emptyMessage={t('reports.noActivity')}
         slices={activitySlices}
+        table={activityTable}
       />
     </>
   );

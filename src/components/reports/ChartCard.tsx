@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Disclosure } from '@/hooks/useDisclosure';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { Card, Column, IconButton, IconTile, Row, SkeletonBlock, Text } from '../common';
@@ -14,6 +15,7 @@ interface ChartCardProps {
   tableHeading: string;
   emptyMessage: string;
   slices: ChartSlice[];
+  table: Disclosure;
 }
 
 export function ChartCard({
@@ -22,9 +24,10 @@ export function ChartCard({
   tableHeading,
   emptyMessage,
   slices,
+  table,
 }: ChartCardProps): ReactNode {
   const { t } = useTranslation();
-  const [isTable, setIsTable] = useState(false);
+  const isTable = table.isOpen;
   const isEmpty = slices.length === 0;
   return (
     <Card style={{ paddingTop: 10 }}>
@@ -38,13 +41,13 @@ export function ChartCard({
               icon={isTable ? 'pie-chart-outline' : 'pie-chart'}
               hue={isTable ? undefined : 'blue'}
               label={t('reports.showChart', { title })}
-              onPress={() => setIsTable(false)}
+              onPress={table.close}
             />
             <IconButton
               icon="list"
               hue={isTable ? 'blue' : undefined}
               label={t('reports.showTable', { title })}
-              onPress={() => setIsTable(true)}
+              onPress={table.open}
             />
           </>
         )}

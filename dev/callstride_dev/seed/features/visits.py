@@ -36,7 +36,7 @@ def seed_feature(company: Company) -> None:
     for member in company.members:
         owned_contacts = [contact for contact in local_contacts if contact.owner_id == member.id]
         for index, contact in enumerate(owned_contacts[:VISITS_PER_MEMBER]):
-            _add_visit(company, contact, age_days=1 + index * 2)
+            _add_visit(company, contact, 1 + index * 2, VISIT_NOTES[index % len(VISIT_NOTES)])
 
 
 @cache
@@ -45,7 +45,7 @@ def _get_zip_code_center(zip_code: str) -> tuple[float, float]:
     return float(row["lat"]), float(row["long"])
 
 
-def _add_visit(company: Company, contact: Contact, age_days: int) -> None:
+def _add_visit(company: Company, contact: Contact, age_days: int, note: str | None) -> None:
     random = company.random
     local_now = company.now.astimezone(ZoneInfo(company.organization.time_zone))
     day = local_now - timedelta(days=age_days)
@@ -58,7 +58,7 @@ def _add_visit(company: Company, contact: Contact, age_days: int) -> None:
         lng=contact.lng,
         accuracy_m=random.randint(5, 30),
         address=(contact.address or "")[:-6],
-        note=random.choice(VISIT_NOTES),
+        note=note,
     )
     meta = {"checkInId": str(check_in.id), "note": check_in.note}
     company.add_record(Activity, **shared_values, type="check_in", meta=meta)
