@@ -48,7 +48,7 @@ test(
     const managerPhone = await openPhone(manager, '/team');
 
     await pressButton(managerPhone, /Ben Carter/);
-    await openTab(managerPhone, 'Access');
+    await openTab(managerPhone, 'Manage');
     await pressButton(managerPhone, 'Remove from team');
     await pressButton(managerPhone, 'Remove');
     await expect(getText(managerPhone, 'Former members')).toBeVisible();

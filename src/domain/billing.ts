@@ -20,11 +20,11 @@ export function countTrialDaysLeft(trialEndsAt: string, nowMs: number): number {
 
 /** Joins the server's tiers with the store's prices. A tier without a price is omitted. */
 export function buildSeatPlans(
-  { tiers, status, subscription, usedSeatCount }: BillingOverview,
+  { tiers, status, seatCount, usedSeatCount }: BillingOverview,
   products: Pick<SeatPlan, 'productId' | 'displayPrice'>[],
 ): SeatPlan[] {
   function getAvailability(tier: (typeof tiers)[number]): SeatPlan['availability'] {
-    if (status === 'active' && subscription?.productId === tier.productId) return 'current';
+    if (status === 'active' && tier.seatCount === seatCount) return 'current';
     return tier.seatCount < usedSeatCount ? 'tooSmall' : 'available';
   }
 

@@ -34,7 +34,10 @@ export function ManagerBilling(): ReactNode {
 
   const footer = selectedPlan?.availability === 'available' && (
     <Button
-      label={t('billing.subscribe', { price: selectedPlan.displayPrice })}
+      label={t(
+        organization.billingStatus === 'active' ? 'billing.changePlan' : 'billing.subscribe',
+        { price: selectedPlan.displayPrice },
+      )}
       isLoading={purchase.isPending}
       onPress={() => purchase.run(selectedPlan)}
     />

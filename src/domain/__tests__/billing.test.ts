@@ -39,14 +39,7 @@ test.each([
   ['active', 'current'],
   ['canceled', 'available'],
 ] as const)('the plan of a subscription with status=%s is %s', (status, expectedAvailability) => {
-  const subscription = {
-    store: 'app_store',
-    productId: 'seats_5',
-    expiresAt: TRIAL_END,
-    willRenew: true,
-  } as const;
-
-  const plans = buildSeatPlans({ ...TRIAL_OVERVIEW, status, subscription }, PRODUCTS);
+  const plans = buildSeatPlans({ ...TRIAL_OVERVIEW, status, seatCount: 5 }, PRODUCTS);
 
   expect(plans[2]?.availability).toBe(expectedAvailability);
 });

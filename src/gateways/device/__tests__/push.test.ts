@@ -1,13 +1,20 @@
-import { createDevice } from '@dev/testing/device';
+import { EventEmitter } from 'node:events';
 
 import { createSocketPush } from '../push';
 
 const MESSAGE = { id: 'message-1', kind: 'leads_assigned', recordId: null, recordCount: 3 };
 
 function subscribeToPush() {
-  const { gateways, socket } = createDevice();
+  const socket = new EventEmitter();
   const emitEvent = jest.fn(async () => 'member:1');
-  const push = createSocketPush({ ...gateways.realtime, emitEvent });
+  const push = createSocketPush({
+    connect: jest.fn(),
+    emitEvent,
+    subscribeToEvent(eventName, handler) {
+      socket.on(eventName, handler);
+      return () => socket.off(eventName, handler);
+    },
+  });
   const listener = jest.fn();
   return { push, socket, emitEvent, listener, unsubscribe: push.onMessage(listener) };
 }
