@@ -8,11 +8,12 @@ import { useAddressBookMenuActions } from '../addressBook/useAddressBookActions'
 import { ActionSheet, HeaderButton, type Tile } from '../common';
 import { ExportSheet } from '../csv/ExportSheet';
 
-export function ContactsMenuButton(): ReactNode {
+export function ContactsMenuButton({ onSelectContacts }: { onSelectContacts?(): void }): ReactNode {
   const { t } = useTranslation();
   const menu = useDisclosure();
   const exportSheet = useDisclosure();
   const actions: Tile[] = [
+    { label: t('selection.start'), icon: 'checkmark-circle-outline', hue: 'violet', onPress: () => onSelectContacts?.() },
     {
       label: t('modules.import'),
       icon: 'download-outline',
@@ -24,11 +25,11 @@ export function ContactsMenuButton(): ReactNode {
   ];
   return (
     <>
-      <HeaderButton icon="ellipsis-horizontal" label={t('csvExport.menu')} onPress={menu.open} />
+      <HeaderButton icon="ellipsis-horizontal" label={t('contacts.menu')} onPress={menu.open} />
       <ActionSheet
         isOpen={menu.isOpen}
-        icon="swap-vertical-outline"
-        title={t('csvExport.menu')}
+        icon="people-outline"
+        title={t('contacts.menu')}
         actions={actions}
         onClose={menu.close}
       />

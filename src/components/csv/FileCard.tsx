@@ -8,9 +8,9 @@ import { SwitchRow } from '../form';
 
 interface FileCardProps {
   fileName: string;
-  table: LocatedTable | null;
+  table?: LocatedTable | null;
   onPickFile(): void;
-  onHasHeaderChange(hasHeader: boolean): void;
+  onHasHeaderChange?(hasHeader: boolean): void;
 }
 
 export function FileCard({
@@ -46,7 +46,7 @@ export function FileCard({
           onPress={onPickFile}
         />
       </Row>
-      {table && (
+      {table && onHasHeaderChange && (
         <>
           <Divider />
           <SwitchRow
