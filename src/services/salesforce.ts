@@ -16,7 +16,9 @@ export async function openSalesforceSignIn(
   { api, gateways }: Session,
   environment: SalesforceEnvironment,
 ): Promise<void> {
-  const { url } = await api.request('post', '/salesforce/authorizations', { body: { environment } });
+  const { url } = await api.request('post', '/salesforce/authorizations', {
+    body: { environment },
+  });
   await gateways.system.openUrl(url);
 }
 

@@ -32,7 +32,9 @@ class SalesforceClient:
 
     def query_pages(self, query: str) -> Iterator[list[JsonObject]]:
         """Run `query` now, including deleted records, and fetch its later pages on iteration."""
-        return self._iterate_pages(self._call_api("GET", f"{API_PATH}/queryAll", params={"q": query}))
+        return self._iterate_pages(
+            self._call_api("GET", f"{API_PATH}/queryAll", params={"q": query})
+        )
 
     def save_records(
         self, method: Literal["POST", "PATCH"], records: Sequence[JsonObject]

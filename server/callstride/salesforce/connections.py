@@ -45,7 +45,9 @@ def start_authorization(manager: Member, environment: Environment) -> str:
     )
     db.session.add(authorization)
     db.session.commit()
-    return oauth.build_authorization_url(environment, authorization.state, authorization.code_verifier)
+    return oauth.build_authorization_url(
+        environment, authorization.state, authorization.code_verifier
+    )
 
 
 def find_authorization(state: str) -> SalesforceAuthorization | None:

@@ -21,17 +21,15 @@ TEXT_FIELDS_BY_COLUMN = {
 }
 SYNCED_COLUMNS = (*TEXT_FIELDS_BY_COLUMN, "address", "phones", "dnc")
 SYNCED_FIELDS = (*TEXT_FIELDS_BY_COLUMN.values(), *PHONE_FIELDS, *ADDRESS_FIELDS, "DoNotCall")
-REQUIRED_FIELDS = ("LastName", "Company")
-# Fills a required field that the contact has no value for.
-PLACEHOLDER = "[not provided]"
+# Fill the required fields that a contact has no value for.
+PLACEHOLDERS = dict.fromkeys(("LastName", "Company"), "[not provided]")
 
 
 def convert_to_contact_values(fields: RemoteFields, country: str) -> RowValues:
     return {
         "first_name": _get_text(fields, "FirstName"),
         "last_name": _get_text(fields, "LastName"),
-        # Salesforce stores an email in lower case, which must not count as an edit.
-        "email": _get_text(fields, "Email").lower() or None,
+        "email": _get_text(fields, "Email") or None,
         "company": _get_text(fields, "Company") or None,
         "notes": _get_text(fields, "Description"),
         "city": _get_text(fields, "City") or None,
@@ -46,7 +44,7 @@ def build_field_changes(
 ) -> RemoteFields:
     """Return the writes that apply the changed contact `values` to a record with `fields`."""
     changes: RemoteFields = {
-        name: values[column] or (PLACEHOLDER if name in REQUIRED_FIELDS else None)
+        name: _normalize_text(name, values[column]) or PLACEHOLDERS.get(name)
         for column, name in TEXT_FIELDS_BY_COLUMN.items()
         if column in values
     }
@@ -86,8 +84,14 @@ def assign_phones(
 
 
 def _get_text(fields: RemoteFields, name: str) -> str:
-    text: str = (fields.get(name) or "").replace("\r\n", "\n").strip()
-    return "" if text == PLACEHOLDER else text
+    text = _normalize_text(name, fields.get(name))
+    return "" if text == PLACEHOLDERS.get(name) else text
+
+
+def _normalize_text(field_name: str, value: str | None) -> str:
+    """Apply the changes that Salesforce makes on saving, which must not count as edits."""
+    text = (value or "").replace("\r\n", "\n").strip()
+    return text.lower() if field_name == "Email" else text
 
 
 def _join_address(fields: RemoteFields) -> str:

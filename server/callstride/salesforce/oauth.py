@@ -1,10 +1,10 @@
 """Salesforce's OAuth 2.0 web server flow, with PKCE."""
 
+import re
 from base64 import urlsafe_b64encode
 from dataclasses import dataclass
 from hashlib import sha256
 from http import HTTPStatus
-import re
 from urllib.parse import urlencode
 
 from callstride.core.config import get_settings

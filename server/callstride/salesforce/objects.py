@@ -55,7 +55,9 @@ class ObjectSchema:
             *self._api_names.values(),
         ]
         self.writable_fields = {
-            name for name, api_name in self._api_names.items() if descriptions[api_name]["updateable"]
+            name
+            for name, api_name in self._api_names.items()
+            if descriptions[api_name]["updateable"]
         }
 
     def build_query(self, since: datetime | None) -> str:

@@ -53,7 +53,9 @@ def _apply_records(run: SyncRun, records: Sequence[RemoteRecord]) -> None:
         if not record.is_active and record.id in links:
             _move_or_detach_link(record, links)
     changed_records = [
-        record for record in records if record.is_active and _has_changed(record, links.get(record.id))
+        record
+        for record in records
+        if record.is_active and _has_changed(record, links.get(record.id))
     ]
     if changed_records:
         PageImport(run).apply_records(changed_records, links)
@@ -72,9 +74,6 @@ def _move_or_detach_link(record: RemoteRecord, links: dict[str | None, Salesforc
 
 def _has_changed(record: RemoteRecord, link: SalesforceLink | None) -> bool:
     if link is None or link.is_new_match or link.is_detached:
-        return True
-    # An opt-out that was made while DoNotCall was hidden has to be compared again.
-    if link.local_values["dnc"] and "DoNotCall" in record.fields.keys() - link.remote_fields.keys():
         return True
     return any(
         (value or None) != (link.remote_fields.get(name) or None)
@@ -104,7 +103,9 @@ def _restore_opt_outs(run: SyncRun) -> None:
     ).all()
     if contact_ids:
         context = run.begin_contact_writes()
-        ops = [build_contact_op(contact_id, {"dnc": True}, context.now) for contact_id in contact_ids]
+        ops = [
+            build_contact_op(contact_id, {"dnc": True}, context.now) for contact_id in contact_ids
+        ]
         apply_contact_ops(context, ops)
         run.pulled_count += len(ops)
     db.session.commit()

@@ -13,9 +13,9 @@ from callstride.core.database import db
 from callstride.dnc.service import IS_CONTACT_BLOCKED
 from callstride.salesforce.client import MAX_WRITE_BATCH_SIZE, JsonObject
 from callstride.salesforce.mapping import (
+    SYNCED_COLUMNS,
     RemoteFields,
     build_field_changes,
-    SYNCED_COLUMNS,
 )
 from callstride.salesforce.models import SalesforceLink
 from callstride.salesforce.run import (
@@ -58,15 +58,11 @@ def push_contacts(run: SyncRun) -> None:
 def _prepare_writes(run: SyncRun, last_contact_id: UUID) -> list[RecordWrite]:
     """Build the next page of writes. New links commit first, in case a create gets no reply."""
     run.begin_link_writes()
-    # A number can be put on the Do-Not-Call list without a write to its contact.
-    has_changed = (Contact.sync_version > SalesforceLink.contact_version) | (
-        IS_CONTACT_BLOCKED & SalesforceLink.local_values.contains({"dnc": False})
-    )
     rows = db.session.execute(
         sa.select(Contact, SalesforceLink, IS_CONTACT_BLOCKED)
         .outerjoin(SalesforceLink, SalesforceLink.contact_id == Contact.id)
         .where(Contact.org_id == run.org_id, Contact.id > last_contact_id, ~Contact.deleted)
-        .where(SalesforceLink.contact_id.is_(None) | (has_changed & ~SalesforceLink.is_detached))
+        .where(SalesforceLink.contact_id.is_(None) | _match_outdated_links(run))
         .order_by(Contact.id)
         .limit(PAGE_SIZE)
         .execution_options(populate_existing=True)
@@ -74,6 +70,18 @@ def _prepare_writes(run: SyncRun, last_contact_id: UUID) -> list[RecordWrite]:
     writes = [_build_write(run, contact, link, is_blocked) for contact, link, is_blocked in rows]
     db.session.commit()
     return writes
+
+
+def _match_outdated_links(run: SyncRun) -> sa.ColumnElement[bool]:
+    # A number can be put on the Do-Not-Call list without a write to its contact.
+    has_unsent_opt_out = sa.and_(
+        SalesforceLink.object_type.in_(run.dnc_object_types),
+        SalesforceLink.salesforce_id.is_not(None),
+        ~SalesforceLink.remote_fields.contains({"DoNotCall": True}),
+        IS_CONTACT_BLOCKED,
+    )
+    has_edit = Contact.sync_version > SalesforceLink.contact_version
+    return ~SalesforceLink.is_detached & (has_edit | has_unsent_opt_out)
 
 
 def _build_write(
@@ -115,7 +123,9 @@ def _send_writes(
     for offset in range(0, len(writes), MAX_WRITE_BATCH_SIZE):
         batch = writes[offset : offset + MAX_WRITE_BATCH_SIZE]
         payloads = [
-            run.schemas[write.link.object_type].build_payload(write.link.salesforce_id, write.fields)
+            run.schemas[write.link.object_type].build_payload(
+                write.link.salesforce_id, write.fields
+            )
             for write in batch
         ]
         _commit_results(run, batch, run.client.save_records(method, payloads))

@@ -4,9 +4,9 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from callstride.auth.guards import get_current_member, token_auth
-from callstride.salesforce import connections, service
 from callstride.core.pages import PAGE_RESPONSES, render_message_page
 from callstride.organizations.models import Member
+from callstride.salesforce import connections, service
 from callstride.salesforce.schemas import (
     SalesforceAuthorizationRequest,
     SalesforceAuthorizationResponse,

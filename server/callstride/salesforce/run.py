@@ -37,6 +37,9 @@ class SyncRun:
             object_type: ObjectSchema(object_type, self.client.describe_fields(object_type))
             for object_type in get_args(ObjectType)
         }
+        self.dnc_object_types = [
+            name for name, schema in self.schemas.items() if "DoNotCall" in schema.writable_fields
+        ]
 
     def begin_link_writes(self) -> None:
         """Lock the connection, and end the run if a manager has disconnected or replaced it."""
@@ -50,7 +53,9 @@ class SyncRun:
         sync_version = allocate_sync_version(self.org_id)
         manager = db.session.scalars(
             sa.select(Member)
-            .where(Member.org_id == self.org_id, Member.role == "manager", Member.status == "active")
+            .where(
+                Member.org_id == self.org_id, Member.role == "manager", Member.status == "active"
+            )
             .order_by(Member.id != self.connection.connected_by, Member.joined_at)
             .limit(1)
             .execution_options(populate_existing=True)

@@ -54,7 +54,9 @@ def _build_status(connection: SalesforceConnection) -> ConnectionStatus:
     ).one()
     error_rows = db.session.execute(
         links.add_columns(Contact.first_name, Contact.last_name, Contact.phones)
-        .add_columns(SalesforceLink.contact_id, SalesforceLink.error_code, SalesforceLink.error_message)
+        .add_columns(
+            SalesforceLink.contact_id, SalesforceLink.error_code, SalesforceLink.error_message
+        )
         .where(SalesforceLink.error_code.is_not(None))
         .order_by(Contact.updated_at.desc(), Contact.id)
         .limit(MAX_LISTED_ERRORS)

@@ -75,9 +75,7 @@ def _exchange_records(connection: SalesforceConnection) -> None:
     run.begin_link_writes()
     connection.last_synced_at = get_current_time()
     connection.pulled_count, connection.pushed_count = run.pulled_count, run.pushed_count
-    connection.has_dnc_access = all(
-        "DoNotCall" in schema.writable_fields for schema in run.schemas.values()
-    )
+    connection.has_dnc_access = len(run.dnc_object_types) == len(run.schemas)
     db.session.commit()
 
 

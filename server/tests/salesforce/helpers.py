@@ -15,7 +15,9 @@ def request_authorization(client, manager, environment="production"):
     return client.post("/salesforce/authorizations", json=body, headers=build_auth_headers(manager))
 
 
-def get_callback_url(client, manager, environment="production", username=USERNAME, decision="allow"):
+def get_callback_url(
+    client, manager, environment="production", username=USERNAME, decision="allow"
+):
     url = request_authorization(client, manager, environment).json["url"]
     form = {"username": username, "decision": decision}
     return requests.post(url, form, allow_redirects=False).headers["Location"]
@@ -26,7 +28,9 @@ def connect_salesforce(client, manager, **options):
 
 
 def get_connection_status(client, manager):
-    return client.get("/salesforce/connection", headers=build_auth_headers(manager)).json["connection"]
+    return client.get("/salesforce/connection", headers=build_auth_headers(manager)).json[
+        "connection"
+    ]
 
 
 def run_worker(manager):

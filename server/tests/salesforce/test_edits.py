@@ -66,7 +66,9 @@ def test_later_edit_in_the_app_wins(lead, salesforce, client, manager, clock):
     assert lead["FirstName"] == get_only_contact().first_name == "Later"
 
 
-@pytest.mark.parametrize(("offset", "expected_name"), [(ONE_MINUTE, "Offline"), (-ONE_MINUTE, "Remote")])
+@pytest.mark.parametrize(
+    ("offset", "expected_name"), [(ONE_MINUTE, "Offline"), (-ONE_MINUTE, "Remote")]
+)
 def test_offline_edit_is_ordered_by_its_own_time(
     lead, salesforce, client, manager, clock, offset, expected_name
 ):

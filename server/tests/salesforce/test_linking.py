@@ -62,7 +62,9 @@ def test_placeholder_for_a_required_field_does_not_return(salesforce, client, ma
 
 def test_existing_contact_is_linked_without_losing_details(salesforce, client, manager, rep):
     ContactFactory(owner=rep, email="Maya@example.com", phones=["+14155550112"], notes="Has a dog")
-    lead = create_lead(salesforce, Email="maya@example.com", Phone="415-555-0111", Description="VIP")
+    lead = create_lead(
+        salesforce, Email="maya@example.com", Phone="415-555-0111", Description="VIP"
+    )
 
     run_sync(client, manager)
 

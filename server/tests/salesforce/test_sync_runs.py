@@ -134,7 +134,10 @@ def test_sync_resumes_after_the_api_limit(salesforce, client, manager):
 
     status = run_sync(client, manager)
 
-    assert (limited_status["errorCode"], limited_status["linkedCount"]) == ("salesforce_api_limit", 2)
+    assert (limited_status["errorCode"], limited_status["linkedCount"]) == (
+        "salesforce_api_limit",
+        2,
+    )
     assert (status["errorCode"], len(list_contacts())) == (None, 10)
 
 

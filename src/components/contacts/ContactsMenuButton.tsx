@@ -13,7 +13,12 @@ export function ContactsMenuButton({ onSelectContacts }: { onSelectContacts?(): 
   const menu = useDisclosure();
   const exportSheet = useDisclosure();
   const actions: Tile[] = [
-    { label: t('selection.start'), icon: 'checkmark-circle-outline', hue: 'violet', onPress: () => onSelectContacts?.() },
+    {
+      label: t('selection.start'),
+      icon: 'checkmark-circle-outline',
+      hue: 'violet',
+      onPress: () => onSelectContacts?.(),
+    },
     {
       label: t('modules.import'),
       icon: 'download-outline',

@@ -5,7 +5,11 @@ import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount } from '@/hooks/useSession';
 import { translateErrorCode } from '@/i18n/messages';
-import { openSalesforceSignIn, requestSalesforceSync, type SalesforceConnection } from '@/services/salesforce';
+import {
+  openSalesforceSignIn,
+  requestSalesforceSync,
+  type SalesforceConnection,
+} from '@/services/salesforce';
 
 import { Button, Card, Column, IconTile, Notice, Pill, Row, StatTile, Text } from '../common';
 
@@ -47,12 +51,17 @@ export function ConnectionCard({ connection }: { connection: SalesforceConnectio
             {t('sync.lastSynced', { time: formatDateTime(lastSyncedAt) })}
           </Text>
           <Row gap={8} align="stretch" wrap>
-            <StatTile label={t('salesforce.received')} value={formatNumber(connection.pulledCount)} />
+            <StatTile
+              label={t('salesforce.received')}
+              value={formatNumber(connection.pulledCount)}
+            />
             <StatTile label={t('salesforce.sent')} value={formatNumber(connection.pushedCount)} />
           </Row>
         </Column>
       ) : null}
-      {errorCode && !isSyncing ? <Notice tone="warning" message={translateErrorCode(t, errorCode)} /> : null}
+      {errorCode && !isSyncing ? (
+        <Notice tone="warning" message={translateErrorCode(t, errorCode)} />
+      ) : null}
       <SyncButton connection={connection} />
     </Card>
   );

@@ -21,7 +21,11 @@ export function ConnectionDetails({ connection }: { connection: SalesforceConnec
     <>
       <ConnectionCard connection={connection} />
       {!connection.hasDncAccess && (
-        <Notice tone="warning" title={t('salesforce.dncHiddenTitle')} message={t('salesforce.dncHiddenMessage')} />
+        <Notice
+          tone="warning"
+          title={t('salesforce.dncHiddenTitle')}
+          message={t('salesforce.dncHiddenMessage')}
+        />
       )}
       {connection.recordErrorCount > 0 && <RecordErrors connection={connection} />}
       <SyncRules />

@@ -20,7 +20,9 @@ export function RecordErrors({ connection }: { connection: SalesforceConnection 
         {connection.recordErrors.map((recordError) => (
           <ListRow
             key={recordError.contactId}
-            leading={<Avatar recordId={recordError.contactId} name={getFullName(recordError)} size={40} />}
+            leading={
+              <Avatar recordId={recordError.contactId} name={getFullName(recordError)} size={40} />
+            }
             title={formatContactName(recordError)}
             detail={recordError.errorMessage}
             onPress={() => router.push(`/contacts/${recordError.contactId}`)}

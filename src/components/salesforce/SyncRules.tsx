@@ -8,9 +8,23 @@ export function SyncRules(): ReactNode {
   return (
     <Section title={t('salesforce.rules')}>
       <RowGroup>
-        <ListRow icon="swap-horizontal-outline" title={t('salesforce.editsTitle')} detail={t('salesforce.editsMessage')} />
-        <ListRow icon="ban-outline" hue="red" title={t('salesforce.optOutsTitle')} detail={t('salesforce.optOutsMessage')} />
-        <ListRow icon="shield-checkmark-outline" hue="green" title={t('salesforce.deletionsTitle')} detail={t('salesforce.deletionsMessage')} />
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t('salesforce.editsTitle')}
+          detail={t('salesforce.editsMessage')}
+        />
+        <ListRow
+          icon="ban-outline"
+          hue="red"
+          title={t('salesforce.optOutsTitle')}
+          detail={t('salesforce.optOutsMessage')}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          hue="green"
+          title={t('salesforce.deletionsTitle')}
+          detail={t('salesforce.deletionsMessage')}
+        />
       </RowGroup>
     </Section>
   );

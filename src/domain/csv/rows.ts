@@ -43,7 +43,7 @@ export function parseCsvRows(text: string): string[][] {
 }
 
 /** Writes `rows` with a byte-order mark. A cell that a spreadsheet would evaluate is escaped. */
-export function formatCsv(rows: string[][]): string {
+export function formatCsv(rows: (string | number)[][]): string {
   return BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
 }
 

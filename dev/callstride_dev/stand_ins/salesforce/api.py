@@ -61,10 +61,14 @@ def save_records(_api_version: str) -> list[Record]:
 
 def _parse_fields(org: Org, payload: Record) -> Record:
     object_type = payload["attributes"]["type"]
-    writable_names = {field["name"] for field in org.describe_fields(object_type) if field["updateable"]}
+    writable_names = {
+        field["name"] for field in org.describe_fields(object_type) if field["updateable"]
+    }
     fields = {name: value for name, value in payload.items() if name not in ("attributes", "Id")}
     for name in fields.keys() - writable_names:
-        raise RuleError("INVALID_FIELD", f"No such column '{name}' on sobject of type {object_type}")
+        raise RuleError(
+            "INVALID_FIELD", f"No such column '{name}' on sobject of type {object_type}"
+        )
     return fields
 
 

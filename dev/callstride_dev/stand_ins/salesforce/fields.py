@@ -58,4 +58,6 @@ def validate_record(object_type: str, record: Record) -> None:
             message = f"{label}: data value too large: {value} (max length={max_length})"
             raise RuleError("STRING_TOO_LONG", message, [name])
     if (email := record.get("Email")) and not EMAIL_PATTERN.fullmatch(email):
-        raise RuleError("INVALID_EMAIL_ADDRESS", f"Email: invalid email address: {email}", ["Email"])
+        raise RuleError(
+            "INVALID_EMAIL_ADDRESS", f"Email: invalid email address: {email}", ["Email"]
+        )

@@ -77,7 +77,9 @@ class Org:
         fields |= {f"Mailing{name}": lead.get(name) for name in ADDRESS_LENGTHS}
         fields |= {"AccountId": generate_id("001"), "Account": {"Name": lead["Company"]}}
         if contact_id:
-            filled_fields = {name: value for name, value in self.records[contact_id].items() if value}
+            filled_fields = {
+                name: value for name, value in self.records[contact_id].items() if value
+            }
             contact = self.update_record(contact_id, **(fields | filled_fields))
         else:
             contact = self.create_record("Contact", **fields)

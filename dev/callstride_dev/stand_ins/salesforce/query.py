@@ -24,7 +24,8 @@ def start_query(org: Org, query: str) -> str:
     records = [
         record
         for record in list(org.records.values())
-        if record["type"] == object_type and datetime.fromisoformat(record["SystemModstamp"]) >= since
+        if record["type"] == object_type
+        and datetime.fromisoformat(record["SystemModstamp"]) >= since
     ]
     records.sort(key=lambda record: record["SystemModstamp"])
     # A relationship field such as Account.Name is returned as a nested object.

@@ -14,7 +14,8 @@ const IDLE_POLL_INTERVAL_MS = 30_000;
 function getRefetchIntervalMs(status: SalesforceStatus | undefined): number | false {
   if (!status?.isConfigured) return false;
   const { connection } = status;
-  const isIdle = connection && !connection.isSyncing && connection.errorCode !== 'salesforce_reconnect';
+  const isIdle =
+    connection && !connection.isSyncing && connection.errorCode !== 'salesforce_reconnect';
   return isIdle ? IDLE_POLL_INTERVAL_MS : ACTIVE_POLL_INTERVAL_MS;
 }
 
