@@ -8,7 +8,10 @@ export function getSalesforceOrgUrl(portBase: number, { member }: ApiAccount): s
 }
 
 /** Submits a form, and returns the address that it redirects to. */
-export async function submitForm(url: string, fields: Record<string, string> = {}): Promise<string> {
+export async function submitForm(
+  url: string,
+  fields: Record<string, string> = {},
+): Promise<string> {
   const body = new URLSearchParams(fields);
   const response = await fetch(url, { method: 'POST', body, redirect: 'manual' });
   if (response.status >= 400) throw new Error(`url=${url} returned status=${response.status}`);

@@ -4,7 +4,11 @@ import { expect, test } from '../support/fixtures';
 import { fillField, getText, pressButton } from '../support/phone';
 import { pushContact } from '../support/records';
 
-test('edits travel to and from Salesforce, and a further sync writes nothing', async ({ manager, openPhone, request }) => {
+test('edits travel to and from Salesforce, and a further sync writes nothing', async ({
+  manager,
+  openPhone,
+  request,
+}) => {
   const orgUrl = getSalesforceOrgUrl(PORT_BASE, manager);
   const fetchJson = async (path: string) => (await request.get(`${orgUrl}/${path}`)).json();
   const contactId = await pushContact(manager);

@@ -720,6 +720,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("external_id", name=op.f("uq_processor_accounts_external_id")),
     )
     op.create_table(
+        "salesforce_connections",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("environment", sa.Text(), nullable=False),
+        sa.Column("salesforce_org_id", sa.Text(), nullable=False),
+        sa.Column("instance_url", sa.Text(), nullable=False),
+        sa.Column("encrypted_access_token", sa.Text(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
+        sa.Column("connected_by", sa.Uuid(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cursors", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pulled_count", sa.BigInteger(), nullable=False),
+        sa.Column("pushed_count", sa.BigInteger(), nullable=False),
+        sa.Column("has_dnc_access", sa.Boolean(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_salesforce_connections_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_salesforce_connections")),
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("store", sa.Text(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
@@ -893,4 +918,46 @@ def upgrade() -> None:
         "revocations",
         ["member_id", "sync_version", "id"],
         unique=False,
+    )
+    op.create_table(
+        "salesforce_authorizations",
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("environment", sa.Text(), nullable=False),
+        sa.Column("code_verifier", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_salesforce_authorizations_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("state", name=op.f("pk_salesforce_authorizations")),
+    )
+    op.create_table(
+        "salesforce_links",
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("object_type", sa.Text(), nullable=False),
+        sa.Column("salesforce_id", sa.Text(), nullable=True),
+        sa.Column("remote_fields", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("local_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("contact_version", sa.BigInteger(), nullable=False),
+        sa.Column("is_new_match", sa.Boolean(), nullable=False),
+        sa.Column("is_detached", sa.Boolean(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["salesforce_connections.org_id"],
+            name=op.f("fk_salesforce_links_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("contact_id", name=op.f("pk_salesforce_links")),
+        sa.UniqueConstraint(
+            "salesforce_id", "org_id", name=op.f("uq_salesforce_links_salesforce_id_org_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_salesforce_links_org_id"), "salesforce_links", ["org_id"], unique=False
     )

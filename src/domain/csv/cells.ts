@@ -9,6 +9,8 @@ export const MULTI_VALUE_SEPARATOR = ':::';
 
 const PHONE_PATTERN = /^[+(]{0,2}(?:\d[\s()./-]{0,3}){7,15}$/;
 const DATE_PATTERN = /^(?:\d{4}([./-])\d\d?\1\d\d?|\d\d?([./-])\d\d?\2\d{4})$/;
+// A short integer, a decimal or a ZIP+4 code.
+const OTHER_NUMBER_PATTERN = /^(?:[1-9]\d{0,7}|\d+\.\d+|\d{5}-\d{4})$/;
 const PLACEHOLDER_PATTERN = /^(?:#?n\/?a|none|null|unknown|[-–—?]+)$/i;
 const NEGATIVE_WORDS = new Set(
   parseKeywords(`0, 0.0, no, n, false, f, off, none, null, n/a, unchecked, ok, clean, clear, falso,
@@ -25,7 +27,8 @@ const STAGE_WORDS: Record<Stage, string[]> = {
 export function detectValueField(cell: string): 'email' | 'phone' | null {
   const value = cell.trim();
   if (isEmailAddress(value)) return 'email';
-  return PHONE_PATTERN.test(value) && !DATE_PATTERN.test(value) ? 'phone' : null;
+  if (DATE_PATTERN.test(value) || OTHER_NUMBER_PATTERN.test(value)) return null;
+  return PHONE_PATTERN.test(value) ? 'phone' : null;
 }
 
 export function isPlaceholder(cell: string): boolean {

@@ -47,7 +47,9 @@ test("matches numbers in the organization's country", async () => {
 });
 
 test.each(['Maya@Example.com', 'Élise@example.com'])('matches %s in any case', async (email) => {
-  const { session } = await createSignedInDevice({ records: { contact: [buildContact({ email })] } });
+  const { session } = await createSignedInDevice({
+    records: { contact: [buildContact({ email })] },
+  });
 
   const { report } = await importText(session, `Name,Email\nMia,${email.toLowerCase()}`);
 
@@ -78,7 +80,10 @@ test.each([
 ])('applies the opt-out of a skipped row to %s', async (_, contact, earlierRows) => {
   const { session, db } = await createSignedInDevice({ records: { contact } });
 
-  await importText(session, `Name,Email,Phone,DNC\n${earlierRows}Maya,maya@example.com,415-555-0111,yes`);
+  await importText(
+    session,
+    `Name,Email,Phone,DNC\n${earlierRows}Maya,maya@example.com,415-555-0111,yes`,
+  );
 
   const entries = await db.select().from(dncEntries).orderBy(dncEntries.phone);
   expect(entries.map((entry) => entry.phone)).toEqual(['+14155550111', '+15125550142']);
@@ -97,9 +102,14 @@ test.each([false, true])('keeps an opt-out on re-import, after deletion: %s', as
 
 test('counts a contact that the server rejects as skipped', async () => {
   const { session, api, db } = await createSignedInDevice();
-  const { csvImport } = await importText(session, 'Name,Phone\nMaya,415-555-0111\nNoah,415-555-0112');
+  const { csvImport } = await importText(
+    session,
+    'Name,Phone\nMaya,415-555-0111\nNoah,415-555-0112',
+  );
   api.interceptOp = ({ recordId }) =>
-    recordId === csvImport.results[0]?.contactId ? { status: 409, code: 'duplicate_contact' } : undefined;
+    recordId === csvImport.results[0]?.contactId
+      ? { status: 409, code: 'duplicate_contact' }
+      : undefined;
 
   await pushPendingOps(session);
 
@@ -121,7 +131,9 @@ test('writes nothing for a file without a name column', async () => {
 
 test('writes nothing if the commit is interrupted', async () => {
   const { session, db } = await createSignedInDevice();
-  await db.run("CREATE TRIGGER fail BEFORE INSERT ON syncOps BEGIN SELECT RAISE(ABORT, 'full'); END");
+  await db.run(
+    "CREATE TRIGGER fail BEFORE INSERT ON syncOps BEGIN SELECT RAISE(ABORT, 'full'); END",
+  );
 
   await expect(importText(session, 'Name\nMaya\nNoah')).rejects.toThrow();
 
@@ -138,7 +150,9 @@ test('imports the rejected rows once they are fixed', async () => {
 
   const secondImport = await importText(session, rejectedCsv.replace('\n', '\nMaya'));
 
-  expect(secondImport.csvImport.drafts).toMatchObject([{ firstName: 'Maya', phones: ['+14155550111'], notes: '' }]);
+  expect(secondImport.csvImport.drafts).toMatchObject([
+    { firstName: 'Maya', phones: ['+14155550111'], notes: '' },
+  ]);
 });
 
 test.each([

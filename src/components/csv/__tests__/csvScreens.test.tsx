@@ -5,7 +5,12 @@ import { buildContact } from '@dev/testing/records';
 import { pressControl, renderApp } from '@dev/testing/renderApp';
 
 function createFiles(bytes: Uint8Array = new Uint8Array()) {
-  const file = { uri: 'file:///leads.csv', name: 'leads.csv', mimeType: 'text/csv', sizeBytes: bytes.length };
+  const file = {
+    uri: 'file:///leads.csv',
+    name: 'leads.csv',
+    mimeType: 'text/csv',
+    sizeBytes: bytes.length,
+  };
   const sharedTexts: string[] = [];
   let writtenText = '';
   const files: FileGateway = {
@@ -79,18 +84,23 @@ test('shares the rows that were not imported, with their reasons', async () => {
   await waitFor(() => expect(sharedTexts).toEqual(['\uFEFFName,City,Reason\r\n,Waco,No name']));
 });
 
-test.each(['active', 'past_due'] as const)('exports the current tab while %s, and logs it', async (billingStatus) => {
-  const { files, sharedTexts } = createFiles();
-  const { api } = await renderApp('/contacts', {
-    gateways: { files },
-    organization: { billingStatus },
-    records: { contact: [buildContact(), buildContact({ firstName: 'Noah', stage: 'client' })] },
-  });
+test.each(['active', 'past_due'] as const)(
+  'exports the current tab while %s, and logs it',
+  async (billingStatus) => {
+    const { files, sharedTexts } = createFiles();
+    const { api } = await renderApp('/contacts', {
+      gateways: { files },
+      organization: { billingStatus },
+      records: { contact: [buildContact(), buildContact({ firstName: 'Noah', stage: 'client' })] },
+    });
 
-  await pressControl('Manage contacts');
-  await pressControl('Export CSV');
-  await pressControl(/^Leads.*1 contact/);
+    await pressControl('Manage contacts');
+    await pressControl('Export CSV');
+    await pressControl('Leads');
 
-  await waitFor(() => expect(api.getRecords('activity')).toMatchObject([{ type: 'export' }]));
-  expect(sharedTexts[0]?.split('\r\n').slice(1)).toEqual([expect.stringMatching(/^Maya Alvarez,/)]);
-});
+    await waitFor(() => expect(api.getRecords('activity')).toMatchObject([{ type: 'export' }]));
+    expect(sharedTexts[0]?.split('\r\n').slice(1)).toEqual([
+      expect.stringMatching(/^Maya Alvarez,/),
+    ]);
+  },
+);

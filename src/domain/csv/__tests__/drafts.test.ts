@@ -73,9 +73,22 @@ test.each([
 });
 
 test.each<[Record<string, string>, string]>([
-  [{ Street: '12 Austin St', 'Address 2': 'Apt 4', City: 'Austin', State: 'TX', Zip: '78701' }, '12 Austin St, Apt 4, Austin, TX 78701'],
-  [{ 'Address 1 - Formatted': '1 Elm St\nWaco, TX', 'Address 1 - Street': '1 Elm St', 'Address 1 - Region': 'TX' }, '1 Elm St, Waco, TX'],
-  [{ 'Work Street': '', 'Work State': 'CA', 'Home Street': '1 Elm St', 'Home State': 'TX' }, '1 Elm St, TX'],
+  [
+    { Street: '12 Austin St', 'Address 2': 'Apt 4', City: 'Austin', State: 'TX', Zip: '78701' },
+    '12 Austin St, Apt 4, Austin, TX 78701',
+  ],
+  [
+    {
+      'Address 1 - Formatted': '1 Elm St\nWaco, TX',
+      'Address 1 - Street': '1 Elm St',
+      'Address 1 - Region': 'TX',
+    },
+    '1 Elm St, Waco, TX',
+  ],
+  [
+    { 'Work Street': '', 'Work State': 'CA', 'Home Street': '1 Elm St', 'Home State': 'TX' },
+    '1 Elm St, TX',
+  ],
 ])('joins the address columns %j', (cells, expectedAddress) => {
   expect(buildDraft(cells)?.address).toBe(expectedAddress);
 });

@@ -19,5 +19,7 @@ test('reads back any cells that it writes', () => {
 });
 
 test('removes path characters from a file name', () => {
-  expect(buildCsvFileName('../Q1: Chloé/leads', '2027-01-08')).toBe('Q1-Chloé-leads-2027-01-08.csv');
+  expect(buildCsvFileName('../Q1: Chloé/leads', '2027-01-08')).toBe(
+    'Q1-Chloé-leads-2027-01-08.csv',
+  );
 });

@@ -17,7 +17,10 @@ test.each([
   ['a total row', 'Name,Phone\nMaya,415-555-0111\nTotal,1'],
   ['a repeated header', 'Name,Phone\nMaya,415-555-0111\nName,Phone'],
 ])('reads a file with %s', (_, text) => {
-  expect(parseCsvTable(text)).toEqual({ headers: ['Name', 'Phone'], rows: [['Maya', '415-555-0111']] });
+  expect(parseCsvTable(text)).toEqual({
+    headers: ['Name', 'Phone'],
+    rows: [['Maya', '415-555-0111']],
+  });
 });
 
 test('ignores commas in the cells of a file with semicolons', () => {
