@@ -11,7 +11,7 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Avatar, Card, CheckMark, Column, Pill, Row, Text, Touchable } from '../common';
 import { CallButton } from './CallButton';
-import { ContactSwipeActions, MESSAGE_ACTIONS, openMessageScreen } from './ContactSwipeActions';
+import { closeSwipeActions, ContactSwipeActions, MESSAGE_ACTIONS, openMessageScreen } from './ContactSwipeActions';
 
 interface ContactRowProps {
   contact: ContactWithStatus;
@@ -29,6 +29,12 @@ export const ContactRow = memo(function ContactRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
+
+  function handlePress(): void {
+    if (isSelecting) onToggle?.(contact.id);
+    else if (!closeSwipeActions(contact.id)) router.push(`/contacts/${contact.id}`);
+  }
+
   return (
     <ContactSwipeActions contactId={contact.id} isEnabled={!isSelecting}>
       <Card padding={0} gap={0} style={[styles.card, isSelected && styles.selected]}>
@@ -44,9 +50,7 @@ export const ContactRow = memo(function ContactRow({
             openMessageScreen(contact.id, event.nativeEvent.actionName)
           }
           style={styles.content}
-          onPress={() =>
-            isSelecting ? onToggle?.(contact.id) : router.push(`/contacts/${contact.id}`)
-          }
+          onPress={handlePress}
           onLongPress={onToggle && (() => onToggle(contact.id))}
         >
           <RowSummary contact={contact} />

@@ -20,8 +20,15 @@ export const MESSAGE_ACTIONS = [
 // At most one row is open.
 const useOpenRowStore = create<{ contactId: string | null }>(() => ({ contactId: null }));
 
+/** Returns true if the row of `contactId` was open. */
+export function closeSwipeActions(contactId: string): boolean {
+  const isOpen = useOpenRowStore.getState().contactId === contactId;
+  if (isOpen) useOpenRowStore.setState({ contactId: null });
+  return isOpen;
+}
+
 export function openMessageScreen(contactId: string, actionName: string): void {
-  useOpenRowStore.setState({ contactId: null });
+  closeSwipeActions(contactId);
   router.push(`/contacts/${contactId}/${actionName}`);
 }
 
@@ -43,8 +50,11 @@ export function ContactSwipeActions({
   useEffect(() => {
     if (!isOpen) return;
     const swipeable = swipeableRef.current;
-    return () => swipeable?.reset();
-  }, [isOpen]);
+    return () => {
+      swipeable?.reset();
+      closeSwipeActions(contactId);
+    };
+  }, [isOpen, contactId]);
 
   function renderActions(): ReactNode {
     return <View style={styles.actions}>{isOpen && <ActionButtons contactId={contactId} />}</View>;
@@ -59,6 +69,7 @@ export function ContactSwipeActions({
       renderLeftActions={I18nManager.isRTL ? renderActions : undefined}
       renderRightActions={I18nManager.isRTL ? undefined : renderActions}
       onSwipeableOpenStartDrag={() => useOpenRowStore.setState({ contactId })}
+      onSwipeableClose={() => closeSwipeActions(contactId)}
     >
       {children}
     </Swipeable>

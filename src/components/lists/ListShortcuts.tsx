@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAccount } from '@/hooks/useSession';
 
 import { type Tile, TileGrid } from '../common';
 
-export function ListShortcuts({ listId }: { listId: string }): ReactNode {
+/** Actions on the whole list. */
+export function ListShortcuts({ listId, isDisabled }: { listId: string; isDisabled: boolean }): ReactNode {
   const { t } = useTranslation();
   const { isManager } = useAccount();
   const tiles: Tile[] = [
@@ -31,5 +33,5 @@ export function ListShortcuts({ listId }: { listId: string }): ReactNode {
       onPress: () => router.push(`/team/assign?listId=${listId}`),
     });
   }
-  return <TileGrid tiles={tiles} maxColumnCount={tiles.length} />;
+  return (<View aria-hidden={isDisabled} style={isDisabled && { opacity: 0.45, pointerEvents: 'none' }}><TileGrid tiles={tiles} maxColumnCount={tiles.length} /></View>);
 }

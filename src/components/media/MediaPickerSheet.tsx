@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Attachment } from '@/domain/media';
+import type { LocalFile } from '@/gateways/files';
 import { useAction } from '@/hooks/useAction';
 import { renameCapturedFile } from '@/i18n/mediaText';
 import { storeMediaFile } from '@/services/mediaFiles';
@@ -10,53 +11,52 @@ import { type MediaSource, pickMediaFile, requireSourcePermissions } from '@/ser
 import { Sheet, SkeletonRows } from '../common';
 import { LinkForm } from './LinkForm';
 import { MediaSourceGrid } from './MediaSourceGrid';
-import { VoiceRecorder } from './VoiceRecorder';
+import { MEDIA_ICONS } from './MediaThumbnail';
+import { VoiceRecorderSheet } from './VoiceRecorderSheet';
 
-interface MediaPickerProps {
+interface MediaPickerSheetProps {
+  isOpen: boolean;
+  onClose(): void;
   /** Receives a draft whose file is already in durable storage. */
   onPick(attachment: Attachment): void;
 }
 
-export function MediaPickerSheet({
-  isOpen,
-  onClose,
-  onPick,
-}: MediaPickerProps & { isOpen: boolean; onClose(): void }): ReactNode {
+export function MediaPickerSheet({ isOpen, onClose, onPick }: MediaPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [sheetSource, setSheetSource] = useState<'voice' | 'link' | null>(null);
 
-  function handlePick(attachment: Attachment): void {
+  function finishPicking(attachment: Attachment): void {
+    setSheetSource(null);
     onClose();
     onPick(attachment);
   }
 
-  return (
-    <Sheet
-      title={t('contacts.attachMedia')}
-      icon="attach-outline"
-      hue="violet"
-      isOpen={isOpen}
-      onClose={onClose}
-    >
-      <MediaPicker onPick={handlePick} />
-    </Sheet>
-  );
-}
-
-function MediaPicker({ onPick }: MediaPickerProps): ReactNode {
-  const { t } = useTranslation();
-  const [inlineSource, setInlineSource] = useState<'voice' | 'link' | null>(null);
-  const storeFile = useAction(storeMediaFile, { onSuccess: (draft) => onPick(draft) });
+  const storeFile = useAction(storeMediaFile, { onSuccess: finishPicking });
   const openSource = useAction(async ({ gateways }, source: MediaSource) => {
     await requireSourcePermissions(gateways, source);
-    if (source === 'voice' || source === 'link') return setInlineSource(source);
-    const file = await pickMediaFile(gateways, source);
-    if (file) storeFile.run(source === 'file' ? file : renameCapturedFile(t, file));
+    if (source === 'voice' || source === 'link') {
+      onClose();
+      setSheetSource(source);
+    } else {
+      const file = await pickMediaFile(gateways, source);
+      if (file) storeFile.run(source === 'file' ? file : renameCapturedFile(t, file));
+    }
   });
 
-  if (storeFile.isPending) return <SkeletonRows rowCount={2} />;
-  if (inlineSource === 'link') return <LinkForm onSubmit={onPick} />;
-  if (inlineSource === 'voice') {
-    return <VoiceRecorder onRecord={(file) => storeFile.run(renameCapturedFile(t, file))} />;
+  function finishRecording(file: LocalFile | null): void {
+    setSheetSource(null);
+    if (file) storeFile.run(renameCapturedFile(t, file));
   }
-  return <MediaSourceGrid onSelect={openSource.run} />;
+
+  return (
+    <>
+      <Sheet title={t('contacts.attachMedia')} icon="attach-outline" hue="violet" isOpen={isOpen} onClose={onClose}>
+        {storeFile.isPending ? <SkeletonRows rowCount={2} /> : <MediaSourceGrid onSelect={openSource.run} />}
+      </Sheet>
+      <Sheet {...MEDIA_ICONS.url} title={t('mediaSources.link')} isOpen={sheetSource === 'link'} onClose={() => setSheetSource(null)}>
+        <LinkForm onSubmit={finishPicking} />
+      </Sheet>
+      {sheetSource === 'voice' && <VoiceRecorderSheet onFinish={finishRecording} />}
+    </>
+  );
 }

@@ -68,9 +68,8 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
         {...contactSearch}
         scrollResetKey={query}
         header={
-          // The shortcuts act on the whole list, which a search or selection would make unclear.
-          contactCount && !query && !selection.selectedIds ? (
-            <ListShortcuts listId={listId} />
+          contactCount && !query ? (
+            <ListShortcuts listId={listId} isDisabled={selection.selectedIds !== null} />
           ) : undefined
         }
         renderRow={(contact) => renderSelectableRow(contact, selection)}
