@@ -1,3 +1,5 @@
+import struct
+from contextlib import suppress
 from http import HTTPStatus
 from pathlib import Path
 
@@ -32,10 +34,15 @@ def _decode_thumbnail(image_path: Path) -> Image.Image:
         # A JPEG is then decoded at as little as 1/8 of its width and height.
         image.draft("RGB", THUMBNAIL_SIZE)
         pixel_count = image.width * image.height
+        if pixel_count == 0:
+            raise ValueError(f"size={image.size} has no pixels")
         if pixel_count > MAX_DECODED_PIXELS:
             raise Image.DecompressionBombError(
                 f"pixel_count={pixel_count} exceeds {MAX_DECODED_PIXELS}"
             )
         thumbnail = image.convert("RGBA")
     thumbnail.thumbnail(THUMBNAIL_SIZE)
-    return ImageOps.exif_transpose(thumbnail)
+    # Malformed EXIF data does not make the picture unusable.
+    with suppress(LookupError, SyntaxError, TypeError, ValueError, struct.error):
+        ImageOps.exif_transpose(thumbnail, in_place=True)
+    return thumbnail

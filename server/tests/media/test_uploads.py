@@ -172,6 +172,12 @@ def test_thumbnail_is_reduced_and_upright(client, rep):
     assert Image.open(BytesIO(get_media(client, rep, asset, "/thumbnail").data)).size == (360, 480)
 
 
+def test_photo_with_malformed_exif_data_is_accepted(client, rep):
+    content = encode_image(exif=b"Exif\x00\x00malformed")
+
+    assert upload_file(client, rep, create_image_asset(rep, content), content).status_code == 200
+
+
 def test_deleting_the_files_of_an_organization_keeps_those_of_others(rep):
     deleted_path = get_file_path(MediaAssetFactory(owner=rep, content=PDF_CONTENT))
     retained_path = get_file_path(MediaAssetFactory(content=PDF_CONTENT))

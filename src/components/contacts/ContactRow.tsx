@@ -11,7 +11,7 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Avatar, Card, CheckMark, Column, Pill, Row, Text, Touchable } from '../common';
 import { CallButton } from './CallButton';
-import { closeSwipeActions, ContactSwipeActions, MESSAGE_ACTIONS, openMessageScreen } from './ContactSwipeActions';
+import { ContactSwipeActions, isRowSwiped, MESSAGE_ACTIONS, openMessageScreen } from './ContactSwipeActions';
 
 interface ContactRowProps {
   contact: ContactWithStatus;
@@ -32,7 +32,7 @@ export const ContactRow = memo(function ContactRow({
 
   function handlePress(): void {
     if (isSelecting) onToggle?.(contact.id);
-    else if (!closeSwipeActions(contact.id)) router.push(`/contacts/${contact.id}`);
+    else if (!isRowSwiped(contact.id)) router.push(`/contacts/${contact.id}`);
   }
 
   return (

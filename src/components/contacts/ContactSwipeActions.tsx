@@ -20,11 +20,12 @@ export const MESSAGE_ACTIONS = [
 // At most one row is open.
 const useOpenRowStore = create<{ contactId: string | null }>(() => ({ contactId: null }));
 
-/** Returns true if the row of `contactId` was open. */
-export function closeSwipeActions(contactId: string): boolean {
-  const isOpen = useOpenRowStore.getState().contactId === contactId;
-  if (isOpen) useOpenRowStore.setState({ contactId: null });
-  return isOpen;
+export function isRowSwiped(contactId: string): boolean {
+  return useOpenRowStore.getState().contactId === contactId;
+}
+
+function closeSwipeActions(contactId: string): void {
+  if (isRowSwiped(contactId)) useOpenRowStore.setState({ contactId: null });
 }
 
 export function openMessageScreen(contactId: string, actionName: string): void {

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,11 +12,15 @@ import Animated, {
 
 import { QUICK_SPRING } from '@/theme/tokens';
 
+import { Text } from '../common';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Fills its parent. A pinch or double tap zooms, and a drag pans. */
 export function ZoomableImage({ uri, label }: { uri: string; label: string }): ReactNode {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   // Each offset is a share, from -0.5 to 0.5, of the length that overflows the frame.
@@ -46,6 +51,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
     ],
   }));
 
+  if (hasFailed) return <Text color="onHeaderSecondary" align="center">{t('media.imageFailed')}</Text>;
   return (
     <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -57,6 +63,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={false}
+ onError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
