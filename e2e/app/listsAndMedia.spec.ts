@@ -20,7 +20,10 @@ test('a dynamic list gains a contact that another device adds', async ({ manager
   await expect(getText(phone, 'Noah Alvarez')).toBeHidden();
 });
 
-test('a photo taken offline survives a restart and reaches another device', async ({ manager, openPhone }) => {
+test('a photo taken offline survives a restart and reaches another device', async ({
+  manager,
+  openPhone,
+}) => {
   const mediaPath = `/contacts/${await pushContact(manager)}?tab=media`;
   const phone = await openPhone(manager, mediaPath);
   await expect(getButton(phone, 'Attach media')).toBeVisible();
@@ -36,5 +39,8 @@ test('a photo taken offline survives a restart and reaches another device', asyn
   await expect(getText(phone, 'Uploaded')).toBeVisible();
   const otherPhone = await openPhone(manager, mediaPath);
   await pressButton(otherPhone, /^Photo/);
-  await expect(otherPhone.getByRole('img', { name: /^Photo/ })).toHaveJSProperty('naturalWidth', 960);
+  await expect(otherPhone.getByRole('img', { name: /^Photo/ })).toHaveJSProperty(
+    'naturalWidth',
+    960,
+  );
 });

@@ -11,7 +11,12 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Avatar, Card, CheckMark, Column, Pill, Row, Text, Touchable } from '../common';
 import { CallButton } from './CallButton';
-import { ContactSwipeActions, isRowSwiped, MESSAGE_ACTIONS, openMessageScreen } from './ContactSwipeActions';
+import {
+  ContactSwipeActions,
+  isRowSwiped,
+  MESSAGE_ACTIONS,
+  openMessageScreen,
+} from './ContactSwipeActions';
 
 interface ContactRowProps {
   contact: ContactWithStatus;

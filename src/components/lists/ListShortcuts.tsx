@@ -8,7 +8,13 @@ import { useAccount } from '@/hooks/useSession';
 import { type Tile, TileGrid } from '../common';
 
 /** Actions on the whole list. */
-export function ListShortcuts({ listId, isDisabled }: { listId: string; isDisabled: boolean }): ReactNode {
+export function ListShortcuts({
+  listId,
+  isDisabled,
+}: {
+  listId: string;
+  isDisabled: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { isManager } = useAccount();
   const tiles: Tile[] = [
@@ -33,5 +39,9 @@ export function ListShortcuts({ listId, isDisabled }: { listId: string; isDisabl
       onPress: () => router.push(`/team/assign?listId=${listId}`),
     });
   }
-  return (<View aria-hidden={isDisabled} style={isDisabled && { opacity: 0.45, pointerEvents: 'none' }}><TileGrid tiles={tiles} maxColumnCount={tiles.length} /></View>);
+  return (
+    <View aria-hidden={isDisabled} style={isDisabled && { opacity: 0.45, pointerEvents: 'none' }}>
+      <TileGrid tiles={tiles} maxColumnCount={tiles.length} />
+    </View>
+  );
 }

@@ -50,10 +50,25 @@ export function MediaPickerSheet({ isOpen, onClose, onPick }: MediaPickerSheetPr
 
   return (
     <>
-      <Sheet title={t('contacts.attachMedia')} icon="attach-outline" hue="violet" isOpen={isOpen} onClose={onClose}>
-        {storeFile.isPending ? <SkeletonRows rowCount={2} /> : <MediaSourceGrid onSelect={openSource.run} />}
+      <Sheet
+        title={t('contacts.attachMedia')}
+        icon="attach-outline"
+        hue="violet"
+        isOpen={isOpen}
+        onClose={onClose}
+      >
+        {storeFile.isPending ? (
+          <SkeletonRows rowCount={2} />
+        ) : (
+          <MediaSourceGrid onSelect={openSource.run} />
+        )}
       </Sheet>
-      <Sheet {...MEDIA_ICONS.url} title={t('mediaSources.link')} isOpen={sheetSource === 'link'} onClose={() => setSheetSource(null)}>
+      <Sheet
+        {...MEDIA_ICONS.url}
+        title={t('mediaSources.link')}
+        isOpen={sheetSource === 'link'}
+        onClose={() => setSheetSource(null)}
+      >
         <LinkForm onSubmit={finishPicking} />
       </Sheet>
       {sheetSource === 'voice' && <VoiceRecorderSheet onFinish={finishRecording} />}

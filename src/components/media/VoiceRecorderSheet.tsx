@@ -47,7 +47,12 @@ function RecorderControls({
     onError,
   });
   return (
-    <Sheet {...MEDIA_ICONS.audio} title={t('mediaSources.voice')} isOpen onClose={finishRecording.run}>
+    <Sheet
+      {...MEDIA_ICONS.audio}
+      title={t('mediaSources.voice')}
+      isOpen
+      onClose={finishRecording.run}
+    >
       <Column align="center" gap={8} style={{ paddingVertical: 24 }}>
         <Text role="timer" variant="display" isNumeric>
           {formatPlaybackTime(recording.durationSeconds)}
@@ -58,7 +63,12 @@ function RecorderControls({
         />
       </Column>
       {isRecording ? (
-        <Button variant="danger" icon="stop" label={t('media.stopRecording')} onPress={finishRecording.run} />
+        <Button
+          variant="danger"
+          icon="stop"
+          label={t('media.stopRecording')}
+          onPress={finishRecording.run}
+        />
       ) : (
         <Button icon="mic" label={t('media.startRecording')} onPress={startRecording.run} />
       )}

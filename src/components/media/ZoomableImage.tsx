@@ -51,7 +51,12 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
     ],
   }));
 
-  if (hasFailed) return <Text color="onHeaderSecondary" align="center">{t('media.imageFailed')}</Text>;
+  if (hasFailed)
+    return (
+      <Text color="onHeaderSecondary" align="center">
+        {t('media.imageFailed')}
+      </Text>
+    );
   return (
     <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -63,7 +68,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={false}
- onError={() => setHasFailed(true)}
+            onError={() => setHasFailed(true)}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

@@ -3,18 +3,37 @@ import { createSignedInDevice } from '@dev/testing/device';
 import { buildContact, buildSyncedFields, MEMBER_ID, PAST_TIMESTAMP } from '@dev/testing/records';
 
 import { getContact } from '../contactQueries';
-import { addContactsToList, addContactTags, removeContactsFromList, removeContactTags, setContactsStage } from '../contactSelection';
+import {
+  addContactsToList,
+  addContactTags,
+  removeContactsFromList,
+  removeContactTags,
+  setContactsStage,
+} from '../contactSelection';
 import { listContactLists } from '../lists';
 import { countQueuedActions } from '../sync/queue';
 
 const lead = buildContact({ stage: 'lead', tags: ['VIP', 'home'] });
 const client = buildContact({ stage: 'client', tags: [] });
 const contactIds = [lead.id, client.id];
-const list = { ...buildSyncedFields(), name: 'Renewals', kind: 'static', criteria: null, createdBy: MEMBER_ID, createdAt: PAST_TIMESTAMP } as const;
+const list = {
+  ...buildSyncedFields(),
+  name: 'Renewals',
+  kind: 'static',
+  criteria: null,
+  createdBy: MEMBER_ID,
+  createdAt: PAST_TIMESTAMP,
+} as const;
 
 function createDeviceWithList(memberIds: string[] = []) {
-  const listMembership = memberIds.map((contactId) => ({ ...buildSyncedFields(), listId: list.id, contactId }));
-  return createSignedInDevice({ records: { contact: [lead, client], contactList: [list], listMembership } });
+  const listMembership = memberIds.map((contactId) => ({
+    ...buildSyncedFields(),
+    listId: list.id,
+    contactId,
+  }));
+  return createSignedInDevice({
+    records: { contact: [lead, client], contactList: [list], listMembership },
+  });
 }
 
 test('a stage change logs an activity only for the contacts that move', async () => {

@@ -8,7 +8,14 @@ import { buildContact } from '@dev/testing/records';
 import { searchContacts } from '../contactQueries';
 import { updateContact } from '../contacts';
 import { buildCriteriaFilter, listCities, listTags } from '../listCriteria';
-import { addListMembers, createList, deleteList, findContactList, listContactLists, updateList } from '../lists';
+import {
+  addListMembers,
+  createList,
+  deleteList,
+  findContactList,
+  listContactLists,
+  updateList,
+} from '../lists';
 import type { Session } from '../session';
 import { commitAction } from '../sync/action';
 
@@ -16,9 +23,27 @@ const OTHER_REP_ID = '00000000-0000-4000-8000-000000000002';
 const LEAD_CRITERIA: ListCriteria = { ...EMPTY_CRITERIA, stages: ['lead'] };
 
 // The organization's time zone is America/Chicago, where January 4 ends at 06:00 UTC.
-const ana = buildContact({ firstName: 'Ana', city: 'São Paulo', tags: ['Auto', 'home'], createdAt: '2027-01-05T05:59:59.999Z' });
-const ben = buildContact({ firstName: 'Ben', city: ' sao paulo', tags: ['automotive'], lastOutcome: 'callback', createdAt: '2027-01-05T06:00:00.000Z' });
-const cho = buildContact({ firstName: 'Cho', stage: 'client', city: "Coeur d'Alene", tags: ['home', '50% "off"'], lastOutcome: 'connected', ownerId: OTHER_REP_ID });
+const ana = buildContact({
+  firstName: 'Ana',
+  city: 'São Paulo',
+  tags: ['Auto', 'home'],
+  createdAt: '2027-01-05T05:59:59.999Z',
+});
+const ben = buildContact({
+  firstName: 'Ben',
+  city: ' sao paulo',
+  tags: ['automotive'],
+  lastOutcome: 'callback',
+  createdAt: '2027-01-05T06:00:00.000Z',
+});
+const cho = buildContact({
+  firstName: 'Cho',
+  stage: 'client',
+  city: "Coeur d'Alene",
+  tags: ['home', '50% "off"'],
+  lastOutcome: 'connected',
+  ownerId: OTHER_REP_ID,
+});
 
 function createDeviceWithContacts() {
   return createSignedInDevice({ records: { contact: [ana, ben, cho] } });
@@ -51,9 +76,18 @@ test.each<[Partial<ListCriteria>, string[]]>([
 
 test('a count with every criterion reads only the covering index', async () => {
   const { db } = await createDeviceWithContacts();
-  const filter = await buildCriteriaFilter(db, { stages: ['lead'], tags: ['auto'], cities: ['Austin'], outcomes: ['busy'], ownerIds: [OTHER_REP_ID], createdAfter: '2027-01-04' });
+  const filter = await buildCriteriaFilter(db, {
+    stages: ['lead'],
+    tags: ['auto'],
+    cities: ['Austin'],
+    outcomes: ['busy'],
+    ownerIds: [OTHER_REP_ID],
+    createdAfter: '2027-01-04',
+  });
 
-  const plan = await db.values(sql`EXPLAIN QUERY PLAN SELECT count(*) FROM ${contacts} WHERE ${filter}`);
+  const plan = await db.values(
+    sql`EXPLAIN QUERY PLAN SELECT count(*) FROM ${contacts} WHERE ${filter}`,
+  );
 
   expect(String(plan)).toContain('COVERING INDEX contactsByCriteria');
 });
@@ -91,7 +125,11 @@ test.each(['dynamic', 'static'] as const)('a deleted %s list selects no contact'
 
 test('a dynamic list refuses added members', async () => {
   const { session } = await createDeviceWithContacts();
-  const listId = await createList(session, { name: 'Leads', kind: 'dynamic', criteria: LEAD_CRITERIA });
+  const listId = await createList(session, {
+    name: 'Leads',
+    kind: 'dynamic',
+    criteria: LEAD_CRITERIA,
+  });
 
   const addition = commitAction(session, (action) => addListMembers(action, listId, [cho.id]));
 

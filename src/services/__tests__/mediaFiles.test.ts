@@ -5,7 +5,12 @@ import { attachFile, buildLocalFile, buildMediaAsset } from '@dev/testing/media'
 import { buildContact } from '@dev/testing/records';
 
 import { fetchMediaLink, openMediaUrl } from '../media';
-import { deleteOrphanedMediaFiles, findThumbnailUri, getMediaFile, storeMediaFile } from '../mediaFiles';
+import {
+  deleteOrphanedMediaFiles,
+  findThumbnailUri,
+  getMediaFile,
+  storeMediaFile,
+} from '../mediaFiles';
 import { pullChanges } from '../sync/pull';
 
 const contact = buildContact();
@@ -15,7 +20,9 @@ const pendingAsset = buildMediaAsset({ uploadState: 'pending' });
 afterEach(() => jest.restoreAllMocks());
 
 async function createDeviceWithMedia() {
-  const device = await createSignedInDevice({ records: { contact: [contact], mediaAsset: [photo, pendingAsset] } });
+  const device = await createSignedInDevice({
+    records: { contact: [contact], mediaAsset: [photo, pendingAsset] },
+  });
   return { ...device, downloadFile: jest.spyOn(inMemoryMediaStorage, 'downloadFile') };
 }
 
@@ -72,7 +79,9 @@ test('cleanup deletes abandoned drafts and removed assets, and keeps the rest', 
 test('a new asset is synced before its link is requested', async () => {
   const { session, api } = await createDeviceWithMedia();
   const assetId = await attachFile(session, contact.id);
-  api.setRoute(`GET /media/${assetId}/link`, () => ({ url: api.getRecords('mediaAsset').at(-1)?.id }));
+  api.setRoute(`GET /media/${assetId}/link`, () => ({
+    url: api.getRecords('mediaAsset').at(-1)?.id,
+  }));
 
   expect((await fetchMediaLink(session, assetId)).url).toBe(assetId);
 });
@@ -80,5 +89,7 @@ test('a new asset is synced before its link is requested', async () => {
 test('a link with another scheme is not opened', async () => {
   const { session } = await createDeviceWithMedia();
 
-  await expect(openMediaUrl(session, 'tel:+15125550142')).rejects.toMatchObject({ code: 'url_not_allowed' });
+  await expect(openMediaUrl(session, 'tel:+15125550142')).rejects.toMatchObject({
+    code: 'url_not_allowed',
+  });
 });

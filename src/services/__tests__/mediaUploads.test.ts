@@ -59,7 +59,10 @@ test('a smaller file is uploaded first', async () => {
 
   await uploadPendingMedia(session);
 
-  expect(uploadFile.mock.calls.map(([, request]) => request.parameters.id)).toEqual([smallAssetId, assetId]);
+  expect(uploadFile.mock.calls.map(([, request]) => request.parameters.id)).toEqual([
+    smallAssetId,
+    assetId,
+  ]);
 });
 
 test.each([401, 402, 429, 503])('status %i leaves the file pending', async (status) => {

@@ -73,7 +73,9 @@ test('a tag is added to the selected contact only', async () => {
   await pressControl('Add tags');
 
   await waitFor(() =>
-    expect(api.getRecords('contact').filter((contact) => contact.tags)).toMatchObject([{ id: maya.id, tags: ['vip'] }]),
+    expect(api.getRecords('contact').filter((contact) => contact.tags)).toMatchObject([
+      { id: maya.id, tags: ['vip'] },
+    ]),
   );
 });
 

@@ -20,7 +20,9 @@ async function openPicker() {
 }
 
 test('an upload shows its progress', async () => {
-  jest.spyOn(inMemoryMediaStorage, 'uploadFile').mockImplementation((_path, { onProgress }) => new Promise(() => onProgress(0.4)));
+  jest
+    .spyOn(inMemoryMediaStorage, 'uploadFile')
+    .mockImplementation((_path, { onProgress }) => new Promise(() => onProgress(0.4)));
   await openPicker();
 
   await pressControl('Choose file');
@@ -29,7 +31,9 @@ test('an upload shows its progress', async () => {
 });
 
 test('a refused upload shows its reason and can be retried', async () => {
-  jest.spyOn(inMemoryMediaStorage, 'uploadFile').mockResolvedValueOnce({ status: 422, body: '{"code":"media_corrupt"}' });
+  jest
+    .spyOn(inMemoryMediaStorage, 'uploadFile')
+    .mockResolvedValueOnce({ status: 422, body: '{"code":"media_corrupt"}' });
   await openPicker();
   await pressControl('Choose file');
   await pressControl(/Upload failed/);

@@ -62,7 +62,9 @@ beforeEach(() => mockFileUris.clear());
 test('a copied file is stored in the document directory', async () => {
   await storage.copyFile('file:///cache/roof.jpg', 'asset/roof.jpg');
 
-  expect(await storage.findFileUri('asset/roof.jpg')).toBe('file:///documents/media/asset/roof.jpg');
+  expect(await storage.findFileUri('asset/roof.jpg')).toBe(
+    'file:///documents/media/asset/roof.jpg',
+  );
 });
 
 test.each([
@@ -83,11 +85,16 @@ test.each([
 test('an upload is multipart and reports its progress as a ratio', async () => {
   const onProgress = jest.fn();
   const request = { ...REQUEST, mimeType: 'image/jpeg', parameters: { id: 'asset' }, onProgress };
-  mockUpload.mockImplementation((_url, options) => options.onProgress({ bytesSent: 50, totalBytes: 200 }));
+  mockUpload.mockImplementation((_url, options) =>
+    options.onProgress({ bytesSent: 50, totalBytes: 200 }),
+  );
 
   await storage.uploadFile('asset/roof.jpg', request);
 
-  expect(mockUpload.mock.lastCall).toMatchObject([REQUEST.url, { uploadType: 1, fieldName: 'file', parameters: { id: 'asset' } }]);
+  expect(mockUpload.mock.lastCall).toMatchObject([
+    REQUEST.url,
+    { uploadType: 1, fieldName: 'file', parameters: { id: 'asset' } },
+  ]);
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
@@ -102,10 +109,23 @@ test.each([
 });
 
 test('a picked photo has the name and size of the compressed copy', async () => {
-  const asset = { uri: 'file:///cache/copy.jpg', fileName: 'original.heic', fileSize: 9000, width: 1, height: 1 };
-  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  const asset = {
+    uri: 'file:///cache/copy.jpg',
+    fileName: 'original.heic',
+    fileSize: 9000,
+    width: 1,
+    height: 1,
+  };
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [asset] });
 
-  expect(await deviceMedia.openPhotoLibrary()).toEqual({ uri: asset.uri, name: 'copy.jpg', mimeType: 'image/jpeg', sizeBytes: 2048 });
+  expect(await deviceMedia.openPhotoLibrary()).toEqual({
+    uri: asset.uri,
+    name: 'copy.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 2048,
+  });
 });
 
 test('closing the camera gives no file', async () => {
@@ -131,7 +151,9 @@ test('the audio session allows recording only while the recorder is mounted', as
 test('playing finished audio starts from the beginning', async () => {
   const player = { seekTo: jest.fn(), play: jest.fn() };
   jest.mocked(Audio.useAudioPlayer).mockReturnValue(player as never);
-  jest.mocked(Audio.useAudioPlayerStatus).mockReturnValue({ playing: false, currentTime: 12, duration: 12 } as never);
+  jest
+    .mocked(Audio.useAudioPlayerStatus)
+    .mockReturnValue({ playing: false, currentTime: 12, duration: 12 } as never);
   const renderControls = jest.fn();
   render(<AudioPlayer uri="file:///note.m4a">{renderControls}</AudioPlayer>);
 
