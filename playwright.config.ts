@@ -1,11 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 
+import { getChromiumPath } from './dev/chromium';
 import { getUrl } from './dev/urls';
 import { PORT_BASE } from './e2e/support/environment';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,7 +16,7 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: getChromiumPath() },
   },
   webServer: {
     command: 'tsx dev/start.ts --no-dev',

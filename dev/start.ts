@@ -14,7 +14,7 @@ const { result } = concurrently(
       command: `expo start dev --port ${getPort('app', portBase)} ${expoArguments}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
-    { name: 'dashboard', command: 'vite dashboard --logLevel warn' },
+    { name: 'dashboard', command: 'npm run -s dev --workspace dashboard' },
   ],
   { killOthersOn: ['failure', 'success'] },
 );

@@ -1,0 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
+export function getChromiumPath(): string {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+}
