@@ -1,7 +1,7 @@
+import { expect, openLink, submitSignIn, test } from './fixtures';
 import { createRepAccount } from '../../dev/accounts';
 import { PORT_BASE } from '../support/environment';
 import { fillField, pressButton } from '../support/phone';
-import { expect, openLink, submitSignIn, test } from './fixtures';
 
 test('a rep is told to use the phone app', async ({ page, manager }) => {
   const rep = await createRepAccount(PORT_BASE, manager, 'Jordan Okafor');
@@ -23,7 +23,10 @@ test('an expired sign-in returns to the same page', async ({ dashboard, manager 
   await expect(dashboard.getByRole('heading', { name: 'Reports' })).toBeVisible();
 });
 
-test('the last manager deletes the account after typing the company name', async ({ page, manager }) => {
+test('the last manager deletes the account after typing the company name', async ({
+  page,
+  manager,
+}) => {
   await page.goto('delete-account');
   await submitSignIn(page, manager.member.email);
 

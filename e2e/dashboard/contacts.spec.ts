@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import { expect, test } from './fixtures';
 import { fillField, openTab, pressButton } from '../support/phone';
 import { pushContact } from '../support/records';
-import { expect, test } from './fixtures';
 
 test('a search survives a reload', async ({ dashboard, manager }) => {
   await pushContact(manager, { firstName: 'Chloé' });
@@ -40,7 +40,10 @@ test('Export CSV downloads the contacts', async ({ dashboard, manager }) => {
   await pushContact(manager, { firstName: 'Chloé' });
   await dashboard.goto('contacts');
 
-  const [download] = await Promise.all([dashboard.waitForEvent('download'), pressButton(dashboard, 'Export CSV')]);
+  const [download] = await Promise.all([
+    dashboard.waitForEvent('download'),
+    pressButton(dashboard, 'Export CSV'),
+  ]);
 
   expect(await readFile(await download.path(), 'utf8')).toContain('Chloé,Alvarez');
 });

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 
-import { postAssignment } from '@/services/';
+import { postAssignment } from '@/services/api/assignments';
 
 import { api } from '../api/client';
 import { Identity } from '../components/badges';

@@ -103,6 +103,7 @@ export function MemberMenu({
               ? t('sync.lastSynced', { time: formatDateTime(member.lastSyncedAt) })
               : t('sync.neverSynced')}
           </p>
+          <small>{t('team.removeSyncWarning')}</small>
         </FormDialog>
       )}
       {dialog === 'promote' && (

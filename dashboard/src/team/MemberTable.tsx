@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiSchemas, MemberStatus } from '@/domain/apiTypes';
+import type { ApiSchemas } from '@/domain/apiTypes';
 import { getMemberName } from '@/domain/names';
 import { formatCheckInAddress } from '@/i18n/locationText';
-import type { Hue } from '@/theme/tokens';
+import { MEMBER_STATUS_HUES } from '@/theme/memberHues';
 
 import { MemberMenu } from './MemberMenu';
 import { Identity, Pill } from '../components/badges';
@@ -13,12 +13,6 @@ import { useFormat } from '../hooks/useSession';
 import { useProductivityColumns } from '../reports/useProductivityColumns';
 
 type TeamMember = ApiSchemas['TeamOverview']['members'][number];
-
-const STATUS_HUES: Record<MemberStatus, Hue> = {
-  active: 'green',
-  invited: 'amber',
-  removed: 'slate',
-};
 
 export function MemberTable({ members }: { members: TeamMember[] }): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +34,7 @@ export function MemberTable({ members }: { members: TeamMember[] }): ReactNode {
       header: t('dashboard.status'),
       cell: ({ row }) => (
         <Pill
-          hue={STATUS_HUES[row.original.status]}
+          hue={MEMBER_STATUS_HUES[row.original.status]}
           label={t(`memberStatuses.${row.original.status}`)}
         />
       ),
