@@ -2,8 +2,7 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 
-import { getPort, getUrl } from '../dev/urls';
-
+// The API listens on PORT_BASE, and the dashboard two ports above it.
 const portBase = Number(process.env.PORT_BASE ?? 8080);
 
 export default defineConfig({
@@ -14,9 +13,9 @@ export default defineConfig({
   // The content security policy does not allow inlined fonts.
   build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 800 },
   server: {
-    port: getPort('dashboard', portBase),
+    port: portBase + 2,
     strictPort: true,
     // As in production, the API shares the dashboard's origin.
-    proxy: { '^/(?!dashboard|$)': { target: getUrl('api', portBase), ws: true } },
+    proxy: { '^/(?!dashboard|$)': { target: `http://localhost:${portBase}`, ws: true } },
   },
 });

@@ -1,4 +1,4 @@
-const PORT_OFFSETS = { api: 0, app: 1, dashboard: 2, standIns: 3 };
+const PORT_OFFSETS = { api: 0, app: 1, standIns: 3 };
 
 export type DevService = keyof typeof PORT_OFFSETS;
 

@@ -14,7 +14,6 @@ import { Toaster } from 'sonner';
 import { queryClient } from './api/client';
 import { applyPreferences } from './preferences';
 import { router } from './router';
-import iconUrl from '../../assets/icon.svg';
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no element with id=root');
@@ -22,7 +21,6 @@ if (!rootElement) throw new Error('index.html has no element with id=root');
 void applyPreferences().then(() =>
   createRoot(rootElement).render(
     <QueryClientProvider client={queryClient}>
-      <link rel="icon" href={iconUrl} />
       <RouterProvider router={router} />
       <Toaster position="bottom-center" toastOptions={{ className: 'toast' }} />
     </QueryClientProvider>,

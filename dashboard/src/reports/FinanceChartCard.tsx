@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { IoWalletOutline } from 'react-icons/io5';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 
-import type { ApiSchemas } from '@/domain/apiTypes';
+import type { FinanceBucket } from '@/domain/finance';
 import { convertToMajorUnits } from '@/domain/money';
 import type { Period } from '@/domain/periods';
 import { formatPeriod } from '@/i18n/reportText';
+import { FINANCE_SERIES_HUES } from '@/theme/invoiceHues';
 
 import { ChartCard } from './ChartCard';
 import { getFillColor } from '../components/badges';
@@ -15,8 +16,7 @@ import { Card } from '../components/Page';
 import { EmptyState } from '../components/states';
 import { useFormat, useSession } from '../hooks/useSession';
 
-type Bucket = ApiSchemas['FinanceReport']['buckets'][number];
-type LabelledBucket = Bucket & { label: string };
+type LabelledBucket = Required<FinanceBucket> & { label: string };
 
 const AXIS_PROPS = {
   axisLine: false,
@@ -29,20 +29,25 @@ export function FinanceChartCard({
   buckets,
 }: {
   period: Period;
-  buckets: Bucket[];
+  buckets: FinanceBucket[];
 }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormat();
   const { currency } = useSession().organization;
   const title = t('finance.chartTitle');
-  if (buckets.every((bucket) => bucket.invoicedMinor === 0 && bucket.paidMinor === 0)) {
+  const rows = buckets.map((bucket) => ({
+    invoicedMinor: 0,
+    paidMinor: 0,
+    ...bucket,
+    label: formatPeriod(t, formatters, bucket),
+  }));
+  if (rows.every((bucket) => bucket.invoicedMinor === 0 && bucket.paidMinor === 0)) {
     return (
       <Card title={title}>
         <EmptyState icon={IoWalletOutline} hue="green" message={t('finance.emptyMessage')} />
       </Card>
     );
   }
-  const rows = buckets.map((bucket) => ({ ...bucket, label: formatPeriod(t, formatters, bucket) }));
   const columns: Column<LabelledBucket>[] = [
     { accessorKey: 'label', header: t('finance.date') },
     {
@@ -66,7 +71,7 @@ export function FinanceChartCard({
       t('finance.paid'),
       t('onboarding.currency'),
     ],
-    ...buckets.map((bucket) => [
+    ...rows.map((bucket) => [
       bucket.startDate,
       bucket.endDate,
       convertToMajorUnits(bucket.invoicedMinor, currency),
@@ -88,12 +93,16 @@ export function FinanceChartCard({
 
 function FinanceChart({ rows }: { rows: LabelledBucket[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatRoundedMoney } = useFormat();
   return (
     <BarChart className="bar-chart" responsive data={rows} barGap={2}>
       <CartesianGrid vertical={false} stroke="var(--border)" />
       <XAxis dataKey="label" minTickGap={32} {...AXIS_PROPS} />
-      <YAxis width="auto" tickFormatter={(value: number) => formatMoney(value)} {...AXIS_PROPS} />
+      <YAxis
+        width="auto"
+        tickFormatter={(value: number) => formatRoundedMoney(value)}
+        {...AXIS_PROPS}
+      />
       <Tooltip
         formatter={(value) => formatMoney(Number(value))}
         cursor={{ fill: 'var(--slate-tint)' }}
@@ -108,14 +117,14 @@ function FinanceChart({ rows }: { rows: LabelledBucket[] }): ReactNode {
       <Bar
         dataKey="invoicedMinor"
         name={t('finance.invoiced')}
-        fill={getFillColor('blue')}
+        fill={getFillColor(FINANCE_SERIES_HUES.invoiced)}
         radius={[4, 4, 0, 0]}
         maxBarSize={48}
       />
       <Bar
         dataKey="paidMinor"
         name={t('finance.paid')}
-        fill={getFillColor('green')}
+        fill={getFillColor(FINANCE_SERIES_HUES.paid)}
         radius={[4, 4, 0, 0]}
         maxBarSize={48}
       />

@@ -4,15 +4,13 @@ import { IoCheckmarkCircleOutline, IoLinkOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { toast } from 'sonner';
 
-import type { ApiSchemas } from '@/domain/apiTypes';
+import type { FinanceReport, OverdueInvoice } from '@/domain/finance';
 
 import { IconButton } from '../components/Button';
 import { type Column, DataTable } from '../components/DataTable';
 import { Card } from '../components/Page';
 import { EmptyState } from '../components/states';
 import { useFormat } from '../hooks/useSession';
-
-type FinanceReport = ApiSchemas['FinanceReport'];
 
 export function OverdueCard({
   report: { overdueInvoices, overdueCount },
@@ -31,7 +29,7 @@ export function OverdueCard({
     );
   }
 
-  const columns: Column<FinanceReport['overdueInvoices'][number]>[] = [
+  const columns: Column<OverdueInvoice>[] = [
     { accessorKey: 'number', header: t('entities.invoice') },
     {
       id: 'customer',

@@ -95,7 +95,8 @@ textarea {
   resize: vertical;
 }
 input[type='search'] {
-  flex: 1 1 220px;
+  flex: 1 1 160px;
+  min-width: 0;
 }
 input[type='checkbox'] {
   flex: none;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/useSession';
 
 import { ListRow, RowGroup, Section } from '../common';
+import { CardPaymentsRow } from '../invoices/CardPaymentsRow';
 
 export function CompanySection(): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function CompanySection(): ReactNode {
           detail={t(salesforceConnected ? 'settings.connected' : 'settings.notConnected')}
           onPress={() => router.push('/settings/salesforce')}
         />
+        <CardPaymentsRow />
       </RowGroup>
     </Section>
   );
