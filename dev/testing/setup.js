@@ -51,8 +51,9 @@ jest.mock('zustand/vanilla', () => ({
   },
 }));
 
-// Emitted by gluestack on import, and by the bottom sheet when there are no native views.
-const IGNORED_WARNINGS = /SafeAreaView has been deprecated|scrollable node handle/;
+// Emitted by gluestack on import, and by sheets and swipe rows without their native parts.
+const IGNORED_WARNINGS =
+  /SafeAreaView has been deprecated|scrollable node handle|gesture are worklets/;
 const logWarning = console.warn;
 console.warn = (...args) => IGNORED_WARNINGS.test(args[0]) || logWarning(...args);
 

@@ -20,20 +20,23 @@ const WRITE_STATEMENT_PATTERN = /^\s*(?:insert (?:or \w+ )?into|update|delete fr
  * transactions admit unrelated queries, which a rollback would then discard.
  */
 export class LocalDatabase {
-  /** For reads outside a transaction. Using it inside `runTransaction` deadlocks. */
-  readonly db = createDb((statement, params) => this.executeWithLock(statement, params));
+  /** For reads outside a transaction. Using it inside a callback below deadlocks. */
+  readonly db = createDb((statement, params) =>
+    this.mutex.runExclusive(() => this.connection.execute(statement, params)),
+  );
   private readonly mutex = new Mutex();
   private readonly commitListeners = new Set<CommitListener>();
 
   constructor(private readonly connection: SqlConnection) {}
 
+  /** Holds the lock throughout, so all statements of `read` see the same data. */
   async runTrackedQuery<Data>(read: (db: Db) => Promise<Data>): Promise<TrackedResult<Data>> {
     let sqlText = '';
     const db = createDb((statement, params) => {
       sqlText += statement;
-      return this.executeWithLock(statement, params);
+      return this.connection.execute(statement, params);
     });
-    const data = await read(db);
+    const data = await this.mutex.runExclusive(() => read(db));
     return { data, sqlText };
   }
 
@@ -66,10 +69,6 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
-  }
-
-  private executeWithLock(statement: string, params: SqlValue[]): Promise<unknown[][]> {
-    return this.mutex.runExclusive(() => this.connection.execute(statement, params));
   }
 }
 

@@ -7,6 +7,9 @@ import { activities, type Activity } from '@/db/schema';
 import type { ServiceContext } from './context';
 import { commitAction } from './sync/action';
 
+/** A pull returns only the activities of this many days. */
+export const SYNC_WINDOW_DAYS = 90;
+
 export interface CallCounts {
   callCount: number;
   connectedCount: number;

@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { Contact } from '@/db/schema';
 import { useAction } from '@/hooks/useAction';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { downloadOlderActivities, listContactActivities } from '@/services/activities';
+import {
+  downloadOlderActivities,
+  listContactActivities,
+  SYNC_WINDOW_DAYS,
+} from '@/services/activities';
 
 import { Button, Card, EmptyState, QueryView, SkeletonRows, Text } from '../common';
 import { Timeline } from '../detail/Timeline';
 
 const PAGE_SIZE = 50;
-const SYNC_WINDOW_DAYS = 90;
 
 export function ContactTimeline({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();

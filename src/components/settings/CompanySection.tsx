@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCallingHoursText } from '@/hooks/useCallingHoursText';
 import { useAccount } from '@/hooks/useSession';
 
 import { ListRow, RowGroup, Section } from '../common';
@@ -10,6 +11,7 @@ import { CardPaymentsRow } from '../invoices/CardPaymentsRow';
 export function CompanySection(): ReactNode {
   const { t } = useTranslation();
   const { name, salesforceConnected } = useAccount().organization;
+  const callingHoursText = useCallingHoursText();
   return (
     <Section title={t('entities.organization')}>
       <RowGroup>
@@ -23,6 +25,7 @@ export function CompanySection(): ReactNode {
           icon="time-outline"
           hue="amber"
           title={t('settings.callingHours')}
+          detail={callingHoursText}
           onPress={() => router.push('/settings/calling-hours')}
         />
         <ListRow
