@@ -14,7 +14,7 @@ MAX_DECODED_PIXELS = 40_000_000
 
 
 def write_thumbnail(image_path: Path, thumbnail_path: Path) -> None:
-    """Decode the image at `image_path`, which validates it, and save a reduced WebP copy."""
+    """Decode the image at `image_path`, which validates it, and save a square WebP crop."""
     try:
         thumbnail = _decode_thumbnail(image_path)
     except Image.DecompressionBombError as error:
@@ -40,8 +40,7 @@ def _decode_thumbnail(image_path: Path) -> Image.Image:
             raise Image.DecompressionBombError(
                 f"pixel_count={pixel_count} exceeds {MAX_DECODED_PIXELS}"
             )
-        thumbnail = image.convert("RGBA")
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
+        thumbnail = ImageOps.fit(image.convert("RGBA"), THUMBNAIL_SIZE)
     # Malformed EXIF data does not make the picture unusable.
     with suppress(LookupError, SyntaxError, TypeError, ValueError, struct.error):
         ImageOps.exif_transpose(thumbnail, in_place=True)

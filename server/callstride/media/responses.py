@@ -1,11 +1,9 @@
 from http import HTTPStatus
 from pathlib import Path
-from typing import cast, get_args
 
-from flask import Response, make_response, render_template, request, send_file
+from flask import Response, send_file
 
 from callstride.core.errors import ApiError
-from callstride.core.translations import Language, load_translations
 from callstride.media.images import IMAGE_MIME_TYPES
 from callstride.media.models import MediaAsset
 from callstride.media.storage import get_file_path, get_thumbnail_path
@@ -31,19 +29,6 @@ def send_asset(asset: MediaAsset) -> Response:
 
 def send_thumbnail(asset: MediaAsset) -> Response:
     return _send_stored_file(get_thumbnail_path(asset), "thumbnail.webp", "image/webp")
-
-
-def render_unavailable_page(is_pending: bool) -> Response:
-    language = cast(Language, request.accept_languages.best_match(get_args(Language), "en"))
-    translations = load_translations("media", language)
-    reason = "pending" if is_pending else "expired"
-    page = render_template(
-        "media/unavailable.html",
-        language=language,
-        title=translations[f"{reason}_title"],
-        message=translations[f"{reason}_message"],
-    )
-    return make_response(page, HTTPStatus.NOT_FOUND, {"Cache-Control": "no-store"})
 
 
 def _send_stored_file(path: Path, download_name: str, mime_type: str) -> Response:

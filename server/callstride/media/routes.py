@@ -1,5 +1,6 @@
 from collections.abc import Callable
 from functools import wraps
+from http import HTTPStatus
 from typing import ParamSpec, TypeVar
 from uuid import UUID
 
@@ -9,9 +10,10 @@ from flask import Response, request
 from callstride.auth.guards import get_current_member, token_auth
 from callstride.core.config import get_settings
 from callstride.core.database import db
+from callstride.core.pages import PAGE_RESPONSES, render_message_page
 from callstride.media.links import create_signed_link, find_linked_asset
 from callstride.media.models import MAX_FILE_BYTES
-from callstride.media.responses import render_unavailable_page, send_asset, send_thumbnail
+from callstride.media.responses import send_asset, send_thumbnail
 from callstride.media.schemas import MediaLink, UploadRequest, UploadResponse
 from callstride.media.service import get_visible_asset, save_upload
 
@@ -20,7 +22,7 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 Parameters = ParamSpec("Parameters")
 ResultT = TypeVar("ResultT")
 
-blueprint = APIBlueprint("media", __name__, template_folder="templates")
+blueprint = APIBlueprint("media", __name__)
 
 
 def _accept_large_body(view: Callable[Parameters, ResultT]) -> Callable[Parameters, ResultT]:
@@ -67,9 +69,11 @@ def get_link(asset_id: UUID) -> MediaLink:
 
 @blueprint.get("/m/<token>")
 @blueprint.output(FileSchema(), content_type="*/*")
+@blueprint.doc(responses={404: PAGE_RESPONSES[404]})
 def get_linked_media(token: str) -> Response:
     """Public by design: the signed token is the authorization."""
     asset = find_linked_asset(token)
     if asset and asset.upload_state == "uploaded":
         return send_asset(asset)
-    return render_unavailable_page(is_pending=asset is not None and asset.upload_state == "pending")
+    page_name = "pending" if asset and asset.upload_state == "pending" else "expired"
+    return render_message_page("media", page_name, status=HTTPStatus.NOT_FOUND)

@@ -14,6 +14,7 @@ from tests.media.helpers import encode_image, get_media, upload_file
 
 PDF_CONTENT = b"%PDF-1.7"
 JPEG_CONTENT = encode_image()
+ROTATED_180_DEGREES = 3
 
 
 def create_image_asset(owner, content):
@@ -161,20 +162,30 @@ def test_file_is_stored_in_the_directory_of_its_asset(client, settings, rep, nam
     assert path.parent.name == str(asset.id)
 
 
-def test_thumbnail_is_reduced_and_upright(client, rep):
+def test_thumbnail_follows_the_exif_orientation(client, rep):
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    content = encode_image((1200, 900), exif=exif)
-    asset = create_image_asset(rep, content)
+    exif[ExifTags.Base.Orientation] = ROTATED_180_DEGREES
+    buffer = BytesIO()
+    # The gradient is stored with its black edge at the top.
+    Image.linear_gradient("L").save(buffer, "JPEG", exif=exif)
+    asset = create_image_asset(rep, buffer.getvalue())
 
-    upload_file(client, rep, asset, content)
+    upload_file(client, rep, asset, buffer.getvalue())
 
-    assert Image.open(BytesIO(get_media(client, rep, asset, "/thumbnail").data)).size == (360, 480)
+    thumbnail = Image.open(BytesIO(get_media(client, rep, asset, "/thumbnail").data))
+    assert thumbnail.size == (480, 480)
+    assert thumbnail.convert("L").getpixel((0, 0)) > 200
 
 
-def test_photo_with_malformed_exif_data_is_accepted(client, rep):
-    content = encode_image(exif=b"Exif\x00\x00malformed")
-
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(encode_image(exif=b"Exif\x00\x00malformed"), id="malformed EXIF"),
+        pytest.param(encode_image((26408, 30), "GIF"), id="narrow strip"),
+        pytest.param(encode_image(mode="CMYK"), id="CMYK"),
+    ],
+)
+def test_unusual_image_is_accepted(client, rep, content):
     assert upload_file(client, rep, create_image_asset(rep, content), content).status_code == 200
 
 

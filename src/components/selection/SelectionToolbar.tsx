@@ -101,7 +101,7 @@ export function SelectionToolbar({ selection, list }: SelectionToolbarProps): Re
       <Sheet {...getSheetProps('list')}>
         <AddToListForm contactIds={contactIds} onSuccess={onSuccess} />
       </Sheet>
-      <AssignSheet {...getOverlayProps('assign')} contactIds={contactIds} />
+      <AssignSheet {...getOverlayProps('assign')} contactIds={contactIds} onAssigned={onSuccess} />
       {list && (
         <ConfirmDialog
           {...getOverlayProps('remove')}

@@ -74,6 +74,14 @@ test.each<[Partial<ListCriteria>, string[]]>([
   expect(await listMemberNames(session, listId)).toEqual(expectedNames);
 });
 
+test('tags and cities are offered once each, most frequent first', async () => {
+  const contact = [ana, ben, buildContact({ city: 'São Paulo', tags: ['home', 'auto'] })];
+  const { db } = await createSignedInDevice({ records: { contact } });
+
+  expect(await listTags(db)).toEqual(['home', 'Auto', 'automotive']);
+  expect(await listCities(db)).toEqual(['São Paulo']);
+});
+
 test('a count with every criterion reads only the covering index', async () => {
   const { db } = await createDeviceWithContacts();
   const filter = await buildCriteriaFilter(db, {

@@ -36,7 +36,7 @@ export default function ContactsScreen(): ReactNode {
       hasBackButton={false}
       actions={
         <>
-          <ContactsMenuButton />
+          <ContactsMenuButton onSelectContacts={selection.startSelection} />
           <HeaderButton
             icon="add"
             label={t('contacts.add')}

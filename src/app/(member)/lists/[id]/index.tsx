@@ -41,8 +41,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
   const contactSearch = useContactSearch({ listId, query });
   const selection = useContactSelection({ listId, query });
   const stageCounts = useStageCounts({ listId });
-  const contactCount =
-    stageCounts && Object.values(stageCounts).reduce((sum, count) => sum + count);
+  const count = Object.values<number>(stageCounts ?? {}).reduce((sum, value) => sum + value, 0);
 
   const searchField = (
     <SearchField placeholder={t('contacts.searchPlaceholder')} value={query} onChange={setQuery} />
@@ -52,8 +51,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
   ) : (
     <Header
       title={list.name}
-      subtitle={describeList(list)}
-      count={contactCount}
+      subtitle={stageCounts && `${t('contacts.count', { count })} · ${describeList(list)}`}
       actions={<ListMenuButton list={list} onSelectContacts={selection.startSelection} />}
     >
       {searchField}
@@ -68,7 +66,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
         {...contactSearch}
         scrollResetKey={query}
         header={
-          contactCount && !query ? (
+          count > 0 && !query ? (
             <ListShortcuts listId={listId} isDisabled={selection.selectedIds !== null} />
           ) : undefined
         }
