@@ -3,7 +3,7 @@ import { pickChangedFields } from './collections';
 import type { ContactDraft } from './contactDrafts';
 import { MAX_PHONE_COUNT } from './contactForm';
 import { type ContactIdentity, getFullName } from './contacts';
-import { DuplicateIndex } from './duplicates';
+import { DuplicateIndex, getDuplicateKeys } from './duplicates';
 import { buildStoredPhones, type CountryCode } from './phoneNumbers';
 import { isEmailAddress, MAX_ADDRESS_LENGTH, MAX_SHORT_TEXT_LENGTH } from './validation';
 
@@ -31,7 +31,8 @@ export const EMPTY_FIELDS: LinkedFields = {
   phones: [],
 };
 
-const TEXT_FIELD_NAMES = ['firstName', 'lastName', 'company', 'email'] as const;
+const NAME_FIELD_NAMES = ['firstName', 'lastName'] as const;
+const TEXT_FIELD_NAMES = [...NAME_FIELD_NAMES, 'company', 'email'] as const;
 
 export function getContactFields(contact: ContactIdentity): LinkedFields {
   const { firstName, lastName, company, email, phones } = contact;
@@ -65,9 +66,12 @@ export function buildEntryDraft(entry: AddressBookEntry, country: CountryCode): 
 }
 
 /** Android assigns an id to another person after its contact storage is reset. */
-export function isSamePerson(first: LinkedFields, second: LinkedFields): boolean {
-  const hasSameName = getFullName(first) !== '' && getFullName(first) === getFullName(second);
-  return hasSameName || new DuplicateIndex([first]).findMatch(second) !== null;
+export function isSamePerson(previous: LinkedFields, current: LinkedFields): boolean {
+  if (getDuplicateKeys(previous).length === 0) {
+    return NAME_FIELD_NAMES.some((name) => previous[name] !== '' && previous[name] === current[name]);
+  }
+  const hasSameName = getFullName(previous) !== '' && getFullName(previous) === getFullName(current);
+  return hasSameName || new DuplicateIndex([previous]).findMatch(current) !== null;
 }
 
 export interface SourceChange {

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFullName } from '@/domain/contacts';
+import { buildStoredPhones } from '@/domain/phoneNumbers';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
+import { useAccount } from '@/hooks/useSession';
 import { type EntryWithLink, unlinkEntry } from '@/services/addressBook';
 
 import { Avatar, CheckMark, IconButton, ListRow, RowGroup, Touchable } from '../common';
@@ -54,10 +56,11 @@ function EntryCard({ entry, ...rowProps }: EntryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatContactName, formatPhone } = useFormat();
   const name = formatContactName(entry);
-  const reachText = getFullName(entry) && (formatPhone(entry.phones[0] ?? '') || entry.email);
+  const [phone = ''] = buildStoredPhones(entry.phones, useAccount().organization.country);
+  const phoneOrEmail = getFullName(entry) && (formatPhone(phone) || entry.email);
   const detail = entry.isContactMissing
     ? t('addressBook.contactMissing')
-    : [reachText, entry.company].filter(Boolean).join(' · ');
+    : [phoneOrEmail, entry.company].filter(Boolean).join(' · ');
   return (
     <RowGroup>
       <ListRow

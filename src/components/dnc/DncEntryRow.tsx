@@ -20,18 +20,24 @@ export function DncEntryRow({ entry, onRemove }: DncEntryRowProps): ReactNode {
   const { formatDate, formatPhone } = useFormat();
   const account = useAccount();
   const phone = formatPhone(entry.phone);
-  const details = [entry.contact && getFullName(entry.contact), entry.reason].filter(Boolean);
   return (
     <Card padding={12} style={{ paddingEnd: 4 }}>
       <Row gap={12}>
         <IconTile icon="ban-outline" hue="red" />
         <Column fill>
-          <Text weight="semibold" selectable>
-            {phone}
-          </Text>
-          {details.length > 0 && (
+          <Row wrap align="baseline" style={{ columnGap: 8 }}>
+            <Text weight="semibold" selectable>
+              {phone}
+            </Text>
+            {entry.contact && (
+              <Text variant="secondary" numberOfLines={1}>
+                {getFullName(entry.contact)}
+              </Text>
+            )}
+          </Row>
+          {entry.reason !== '' && (
             <Text variant="secondary" color="textSecondary">
-              {details.join(' · ')}
+              {entry.reason}
             </Text>
           )}
           <Text variant="caption" color="textMuted" style={{ marginTop: 2 }}>
