@@ -68,9 +68,12 @@ export function buildEntryDraft(entry: AddressBookEntry, country: CountryCode): 
 /** Android assigns an id to another person after its contact storage is reset. */
 export function isSamePerson(previous: LinkedFields, current: LinkedFields): boolean {
   if (getDuplicateKeys(previous).length === 0) {
-    return NAME_FIELD_NAMES.some((name) => previous[name] !== '' && previous[name] === current[name]);
+    return NAME_FIELD_NAMES.some(
+      (name) => previous[name] !== '' && previous[name] === current[name],
+    );
   }
-  const hasSameName = getFullName(previous) !== '' && getFullName(previous) === getFullName(current);
+  const hasSameName =
+    getFullName(previous) !== '' && getFullName(previous) === getFullName(current);
   return hasSameName || new DuplicateIndex([previous]).findMatch(current) !== null;
 }
 

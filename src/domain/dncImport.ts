@@ -31,9 +31,8 @@ export interface NumberColumn {
 /** Returns the columns that hold phone numbers, the most likely one first. */
 export function findNumberColumns(rows: string[][], country: CountryCode): NumberColumn[] {
   const cellsByColumn: NumberCell[][] = [];
-  rows.forEach((row, rowIndex) => {
-    row.forEach((_, index) => {
-      const text = readCellText(row, index);
+  joinAreaCodes(rows).forEach((row, rowIndex) => {
+    row.forEach((text, index) => {
       if (NUMBER_CELL_PATTERN.test(text)) {
         (cellsByColumn[index] ??= []).push({ rowNumber: rowIndex + 1, text });
       }
@@ -81,11 +80,27 @@ export function normalizeNumberCells(
   return { phones, invalidCells };
 }
 
-function readCellText(row: string[], index: number): string {
-  const text = row[index]?.trim() ?? '';
-  const nextText = row[index + 1]?.trim() ?? '';
-  const isSplitNumber = AREA_CODE_PATTERN.test(text) && SUBSCRIBER_NUMBER_PATTERN.test(nextText);
-  return isSplitNumber ? `${text} ${nextText}` : text;
+/** Trims the cells, and appends each subscriber number to the area code's cell before it. */
+function joinAreaCodes(fileRows: string[][]): string[][] {
+  const rows = fileRows.map((row) => row.map((cell) => cell.normalize('NFKC').trim()));
+  const splitRowCount = rows.filter((row) => isSplitNumber(row, 0)).length;
+  const isAreaCodeFile = splitRowCount > rows.filter((row) => row.length > 1).length / 2;
+  for (const row of rows) {
+    row.forEach((text, index) => {
+      // In such a file, a line that lacks its area code must be reported rather than ignored.
+      const lacksAreaCode = isAreaCodeFile && index === 0 && !NUMBER_CELL_PATTERN.test(text);
+      if (lacksAreaCode || isSplitNumber(row, index)) {
+        row[index] = `${text} ${row[index + 1] ?? ''}`.trim();
+      }
+    });
+  }
+  return rows;
+}
+
+function isSplitNumber(row: string[], index: number): boolean {
+  return (
+    AREA_CODE_PATTERN.test(row[index] ?? '') && SUBSCRIBER_NUMBER_PATTERN.test(row[index + 1] ?? '')
+  );
 }
 
 function findHeader(precedingRows: string[][], index: number): string {

@@ -33,9 +33,9 @@ export function DncImportSummary({ result }: { result: DncImportResult }): React
         message={t('dncImport.resultMessage')}
       />
       <Row gap={8} align="stretch" wrap>
-        <StatTile label={t('csvImport.imported')} value={formatNumber(addedCount)} />
+        <StatTile label={t('dncImport.added')} value={formatNumber(addedCount)} />
         <StatTile label={t('dncImport.skipped')} value={formatNumber(skippedCount)} />
-        <StatTile label={t('csvImport.invalid')} value={formatNumber(invalidCells.length)} />
+        <StatTile label={t('dncImport.invalid')} value={formatNumber(invalidCells.length)} />
       </Row>
       {invalidCells.length > 0 && (
         <Section

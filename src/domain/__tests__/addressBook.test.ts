@@ -58,7 +58,12 @@ test('a new link fills empty fields and retains a nickname', () => {
 });
 
 test('an entry is normalized to values that the server accepts', () => {
-  const entry = { ...previous, company: 'x'.repeat(300), email: 'n/a', phones: ['512-555-0142', ''] };
+  const entry = {
+    ...previous,
+    company: 'x'.repeat(300),
+    email: 'n/a',
+    phones: ['512-555-0142', ''],
+  };
 
   expect(normalizeEntry(entry, 'US')).toEqual({ ...previous, company: 'x'.repeat(255) });
 });

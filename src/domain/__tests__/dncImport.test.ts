@@ -13,6 +13,7 @@ test.each([
   ['area,number lines', '512,5550142\n415,5550111'],
   ['area,number lines with a header', 'Area code,Number\n512,555-0142\n(415), 5550111'],
   ['a mix of both line formats', '512,5550142\n4155550111'],
+  ['full-width digits', '５１２,５５５０１４２\n４１５５５５０１１１'],
   ['one CSV column', 'Name;Phone;ZIP\nMaya;512.555.0142;78701\nLi;415-555-0111;94110'],
   ['two phone columns', 'Phone 1,Mobile\n5125550142,\n,4155550111'],
   ['a phone column beside a fax', 'Fax,Phone\n5125550199,5125550142\n5125550198,4155550111'],
@@ -37,4 +38,10 @@ test.each(['555-0142', '1.41556E+10'])('%s is reported as invalid with its row',
 
 test.each(['', 'Name,City\nMaya,Austin'])('the file %j has no number column', (text) => {
   expect(findNumberColumns(parseCsvRows(text), 'US')).toEqual([]);
+});
+
+test('an area,number line without its area code is reported', () => {
+  expect(readNumbers('512,5550142\n,5550143\n415,5550111').invalidCells).toEqual([
+    { rowNumber: 2, text: '5550143' },
+  ]);
 });

@@ -144,7 +144,10 @@ test('an id that now identifies another person is not synced', async () => {
 
   await syncAddressBook(session);
 
-  expect(await getContact(db, contactId)).toMatchObject({ firstName: 'Maya', phones: contact.phones });
+  expect(await getContact(db, contactId)).toMatchObject({
+    firstName: 'Maya',
+    phones: contact.phones,
+  });
 });
 
 test('an unlinked entry receives no edits', async () => {

@@ -81,14 +81,17 @@ test('a read-only organization can add a number', async () => {
 test.each([
   ['rep', [PHONE]],
   ['manager', []],
-] as const)('a %s who removes a number that a teammate also listed leaves %j', async (role, expected) => {
-  const dncEntry = [buildDncEntry(), buildDncEntry({ addedBy: teammate.id })];
-  const { session } = await createSignedInDevice({ member: { role }, records: { dncEntry } });
+] as const)(
+  'a %s who removes a number that a teammate also listed leaves %j',
+  async (role, expected) => {
+    const dncEntry = [buildDncEntry(), buildDncEntry({ addedBy: teammate.id })];
+    const { session } = await createSignedInDevice({ member: { role }, records: { dncEntry } });
 
-  await removeDncNumber(session, PHONE);
+    await removeDncNumber(session, PHONE);
 
-  expect(await listPhones(session)).toEqual(expected);
-});
+    expect(await listPhones(session)).toEqual(expected);
+  },
+);
 
 test.each([
   [[PHONE], true],

@@ -49,7 +49,9 @@ test('a task created from a contact belongs to that contact', async () => {
   await pressControl('Save task');
 
   await waitFor(() =>
-    expect(api.getRecords('task')).toMatchObject([{ title: 'Visit the site', contactId: contact.id }]),
+    expect(api.getRecords('task')).toMatchObject([
+      { title: 'Visit the site', contactId: contact.id },
+    ]),
   );
 });
 

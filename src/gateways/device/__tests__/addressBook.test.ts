@@ -42,7 +42,12 @@ test('an entry has a joined address and no fax number', async () => {
   ]);
 
   expect(await deviceAddressBook.listEntries()).toMatchObject([
-    { id: '7', lastName: '', phones: ['5125550142'], address: '600 Congress Ave, Austin, TX 78701' },
+    {
+      id: '7',
+      lastName: '',
+      phones: ['5125550142'],
+      address: '600 Congress Ave, Austin, TX 78701',
+    },
   ]);
 });
 
