@@ -2,6 +2,7 @@
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 
+import { matchAny, replaceRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 import { type AddressBookLink, addressBookLinks, contacts } from '@/db/schema';
 import {
@@ -20,7 +21,6 @@ import type { AddressBookGateway } from '@/gateways/addressBook';
 import { hasAccess } from '@/gateways/permissionGateway';
 
 import { getAccount } from './account';
-import { findContact } from './contactQueries';
 import { applyContactEdit } from './contacts';
 import type { ServiceContext } from './context';
 import { type Action, commitAction } from './sync/action';
@@ -77,10 +77,7 @@ async function syncLinks(context: AddressBookContext): Promise<number> {
     }
   }
   if (changedLinks.size > 0) {
-    await commitAction(context, async (action) => {
-      for (const [link, entryFields] of changedLinks)
-        await updateContact(action, link, entryFields);
-    });
+    await commitAction(context, (action) => updateContacts(action, changedLinks));
   }
   return failedCount;
 }
@@ -106,23 +103,32 @@ async function updateEntry(
   return normalizeEntry({ ...entry, ...patch }, country);
 }
 
-async function updateContact(
+/** Applies each entry's edits to its contact, and stores the link's new snapshots. */
+async function updateContacts(
   action: Action,
-  link: ActiveLink,
-  entryFields: LinkedFields,
+  entryFieldsByLink: Map<ActiveLink, LinkedFields>,
 ): Promise<void> {
-  // The contact can change while the address book is being written, so it is read again.
-  const contact = await findContact(action.db, link.contactId);
-  if (!contact) return;
+  // Contacts and links can change while the address book is being written, so they are read again.
+  const entryIds = [...entryFieldsByLink.keys()].map((link) => link.entryId);
+  const rows = await action.db
+    .select({ entryId: addressBookLinks.entryId, contact: contacts })
+    .from(addressBookLinks)
+    .innerJoin(contacts, eq(contacts.id, addressBookLinks.contactId))
+    .where(matchAny(addressBookLinks.entryId, entryIds));
+  const contactsByEntryId = new Map(rows.map((row) => [row.entryId, row.contact]));
   const { country } = action.account.organization;
-  const change = { previous: link.entrySnapshot, current: entryFields };
-  const patch = buildLinkPatch(getContactFields(contact), change, country);
-  patch.phones &&= patch.phones.slice(0, MAX_PHONE_COUNT);
-  await applyContactEdit(action, contact, patch);
-  await action.db
-    .update(addressBookLinks)
-    .set({ contactSnapshot: { ...link.contactFields, ...patch }, entrySnapshot: entryFields })
-    .where(eq(addressBookLinks.contactId, link.contactId));
+  const updatedLinks: AddressBookLink[] = [];
+  for (const [{ contactFields, ...link }, entryFields] of entryFieldsByLink) {
+    const contact = contactsByEntryId.get(link.entryId);
+    if (contact?.id !== link.contactId) continue;
+    const change = { previous: link.entrySnapshot, current: entryFields };
+    const patch = buildLinkPatch(getContactFields(contact), change, country);
+    patch.phones &&= patch.phones.slice(0, MAX_PHONE_COUNT);
+    await applyContactEdit(action, contact, patch);
+    const contactSnapshot = { ...contactFields, ...patch };
+    updatedLinks.push({ ...link, contactSnapshot, entrySnapshot: entryFields });
+  }
+  await replaceRows(action.db, addressBookLinks, updatedLinks);
 }
 
 function hasChanged(snapshot: LinkedFields, fields: Partial<LinkedFields>): boolean {

@@ -87,7 +87,7 @@ export default function DncScreen(): ReactNode {
         icon="ban-outline"
         hue="red"
         actions={[
-          { ...importAction, icon: 'cloud-upload-outline', hue: 'blue' },
+          { ...importAction, icon: 'download-outline', hue: 'blue' },
           { ...exportAction, icon: 'share-outline', hue: 'green' },
         ]}
         isOpen={menu.isOpen}
