@@ -1,18 +1,20 @@
 """Changes the owner of contacts, and moves their child records to the new owner's phone."""
 
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 import sqlalchemy as sa
 from blinker import Signal
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from callstride.contacts.models import Assignment, Contact
 from callstride.core.bulk import insert_rows, match_ids
 from callstride.core.clock import convert_to_epoch_ms
 from callstride.core.database import db
 from callstride.sync.entity import PushContext, SyncedEntity, get_entities
+from callstride.sync.models import Revocation
 from callstride.sync.visibility import record_revocations
 
 # Receivers are called with (context, reassignments=...) inside the writing transaction.
@@ -28,7 +30,9 @@ class Reassignment:
 
 def reassign_contacts(reassignments: Sequence[Reassignment], context: PushContext) -> None:
     """Apply `reassignments` outside a push, with the effects that an op on `owner_id` has."""
-    contact_ids_by_owner = _group_contact_ids(reassignments, lambda entry: entry.owner_id)
+    contact_ids_by_owner: dict[UUID, list[UUID]] = defaultdict(list)
+    for reassignment in reassignments:
+        contact_ids_by_owner[reassignment.owner_id].append(reassignment.contact_id)
     for owner_id, contact_ids in contact_ids_by_owner.items():
         is_assigned = match_ids(Contact.id, contact_ids)
         transfer_records(get_entities()["contact"], is_assigned, owner_id, context)
@@ -66,25 +70,33 @@ def record_reassignments(reassignments: Sequence[Reassignment], context: PushCon
         for reassignment in reassignments
     ]
     insert_rows(Assignment.__table__, history_rows)
-    contact_ids_by_owner = _group_contact_ids(reassignments, lambda entry: entry.former_owner_id)
-    for former_owner_id, contact_ids in contact_ids_by_owner.items():
-        _restamp_children(contact_ids, former_owner_id, context.sync_version)
+    _restamp_children(reassignments, context.sync_version)
     contacts_reassigned.send(context, reassignments=reassignments)
 
 
-def _group_contact_ids(
-    reassignments: Sequence[Reassignment], get_member_id: Callable[[Reassignment], UUID]
-) -> dict[UUID, list[UUID]]:
-    contact_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for reassignment in reassignments:
-        contact_ids[get_member_id(reassignment)].append(reassignment.contact_id)
-    return contact_ids
-
-
-def _restamp_children(contact_ids: list[UUID], former_owner_id: UUID, sync_version: int) -> None:
-    for entity in get_entities().values():
-        table = entity.table
-        if "contact_id" in table.c and entity.rep_filter is not None:
-            is_child = match_ids(table.c.contact_id, contact_ids)
-            db.session.execute(sa.update(table).where(is_child).values(sync_version=sync_version))
-            record_revocations(entity, sa.literal(former_owner_id), is_child, sync_version)
+def _restamp_children(reassignments: Sequence[Reassignment], sync_version: int) -> None:
+    """Restamp and revoke the rows of every child table in one statement, which binds ids once."""
+    source = sa.func.unnest(
+        sa.literal([entry.contact_id for entry in reassignments], ARRAY(sa.Uuid)),
+        sa.literal([entry.former_owner_id for entry in reassignments], ARRAY(sa.Uuid)),
+    )
+    moved = sa.select(source.table_valued("contact_id", "former_owner_id").render_derived()).cte()
+    updates = [
+        sa.update(entity.table)
+        .where(entity.table.c.contact_id == moved.c.contact_id)
+        .values(sync_version=sa.literal(sync_version))
+        .returning(
+            moved.c.former_owner_id,
+            sa.literal(entity.name).label("entity"),
+            entity.table.c.id,
+            entity.table.c.sync_version,
+        )
+        for entity in get_entities().values()
+        if "contact_id" in entity.table.c and entity.rep_filter is not None
+    ]
+    db.session.execute(
+        sa.insert(Revocation).from_select(
+            ["member_id", "entity", "record_id", "sync_version"],
+            sa.union_all(*(sa.select(update.cte()) for update in updates)),
+        )
+    )

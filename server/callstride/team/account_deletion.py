@@ -11,6 +11,7 @@ from callstride.core.models import Model
 from callstride.media.storage import delete_organization_files
 from callstride.organizations.models import Member, Organization
 from callstride.organizations.versioning import update_record
+from callstride.salesforce.connections import disconnect_organization
 from callstride.sync.entity import PushContext
 from callstride.team.members import begin_team_change, find_other_manager
 from callstride.team.removal import end_membership, erase_member
@@ -34,6 +35,7 @@ def purge_organization(org_id: UUID) -> None:
     Its blank organization and member rows remain while a token refers to them, so that each phone
     receives `access_removed` and deletes its own copy.
     """
+    disconnect_organization(db.session.get_one(Organization, org_id))
     delete_organization_files(org_id)
     for table in reversed(Model.metadata.sorted_tables):
         for foreign_key in table.foreign_keys:

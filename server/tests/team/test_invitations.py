@@ -68,7 +68,15 @@ def test_repeated_invitation_sends_one_mail(invite, deliver_mail):
 
 
 @pytest.mark.parametrize(
-    "email", ["", "priya", "priya@", "a@b@acme.example", "a@acme.example\nBcc: b@acme.example"]
+    "email",
+    [
+        "",
+        "priya",
+        "priya@",
+        "priyá@acme.example",
+        "a@b@acme.example",
+        "a@acme.example\nBcc: b@acme.example",
+    ],
 )
 def test_invalid_email_is_refused(invite, email):
     assert invite(email=email).json["code"] == "invalid_input"
