@@ -17,6 +17,8 @@ test(
       await pushContact(manager, { firstName: 'Omar', phones: ['+15125550103'] }),
     ]);
     const phone = await openPhone(manager, `/bulk-send?listId=${listId}`);
+    await expect(getButton(phone, 'List: Renewals')).toBeVisible();
+    await expect(getText(phone, /^Downloading your data/)).toBeHidden();
 
     await pressButton(phone, 'Template: Choose');
     await phone.getByRole('radio', { name: 'Renewal' }).click();

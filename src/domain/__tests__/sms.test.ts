@@ -24,7 +24,7 @@ test.each([
   expect(analyzeSms(text).ucs2Character).toBe(expectedCharacter);
 });
 
-test('the memoizing counter agrees with countSmsSegments', () => {
+test('createSegmentCounter agrees with countSmsSegments', () => {
   const countSegments = createSegmentCounter();
   const character = fc.constantFrom('b', ' ', '\n', '@', '[', '`', '€', 'é', 'ж', 'ب', '山', '👍🏽');
   const run = fc.tuple(character, fc.nat(90)).map(([text, length]) => text.repeat(length));
@@ -34,4 +34,13 @@ test('the memoizing counter agrees with countSmsSegments', () => {
       expect(countSegments(runs.join(''))).toBe(countSmsSegments(runs.join('')));
     }),
   );
+});
+
+test.each([
+  ['€', 152, 152],
+  ['😀', 66, 66],
+])('%s on a segment boundary moves to the next segment', (character, prefixLength, suffixLength) => {
+  const text = 'b'.repeat(prefixLength) + character + 'b'.repeat(suffixLength);
+
+  expect([countSmsSegments(text), createSegmentCounter()(text)]).toEqual([3, 3]);
 });
