@@ -39,8 +39,11 @@ test('createSegmentCounter agrees with countSmsSegments', () => {
 test.each([
   ['€', 152, 152],
   ['😀', 66, 66],
-])('%s on a segment boundary moves to the next segment', (character, prefixLength, suffixLength) => {
-  const text = 'b'.repeat(prefixLength) + character + 'b'.repeat(suffixLength);
+])(
+  '%s on a segment boundary moves to the next segment',
+  (character, prefixLength, suffixLength) => {
+    const text = 'b'.repeat(prefixLength) + character + 'b'.repeat(suffixLength);
 
-  expect([countSmsSegments(text), createSegmentCounter()(text)]).toEqual([3, 3]);
-});
+    expect([countSmsSegments(text), createSegmentCounter()(text)]).toEqual([3, 3]);
+  },
+);
