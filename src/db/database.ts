@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlConnection, SqlValue } from '@/gateways/database';
+import type { SqlConnection } from '@/gateways/database';
 
 export type Db = SqliteRemoteDatabase;
 
