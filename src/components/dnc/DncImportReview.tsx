@@ -72,12 +72,7 @@ export function DncImportReview({ file, onPickFile, onImport }: DncImportReviewP
   return (
     <Screen header={<Header title={t('dnc.import')} />} footer={columns.length > 0 && footer}>
       <ScreenScroll>
-        <FileCard
-          fileName={file.name}
-          table={null}
-          onPickFile={onPickFile}
-          onHasHeaderChange={() => undefined}
-        />
+        <FileCard fileName={file.name} onPickFile={onPickFile} />
         <EncodingPicker text={text} encoding={encoding} onChange={setEncoding} />
         {error ? <Notice tone="error" message={translateError(t, error)} /> : null}
         {columns.length > 0 && (
