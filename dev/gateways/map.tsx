@@ -30,10 +30,10 @@ function FakeMapView(props: MapViewProps): ReactNode {
 }
 
 function Viewport(props: MapViewProps & { width: number; height: number }): ReactNode {
-  const { region, pins, position, bottomInset = 0, isStatic, width, height } = props;
+  const { region, pins, position, topInset = 0, bottomInset = 0, isStatic, width, height } = props;
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const dragOrigin = useRef<Point>({ x: 0, y: 0 });
-  const visibleHeight = Math.max(height - bottomInset, 1);
+  const visibleHeight = Math.max(height - topInset - bottomInset, 1);
   const lngScale = Math.cos(convertToRadians(region.lat));
   const pixelsPerDegree =
     camera.zoom *
@@ -43,7 +43,7 @@ function Viewport(props: MapViewProps & { width: number; height: number }): Reac
   function projectPoint({ lat, lng }: Coordinates): Point {
     return {
       x: width / 2 + camera.x + wrapLongitude(lng - region.lng) * lngScale * pixelsPerDegree,
-      y: visibleHeight / 2 + camera.y - (lat - region.lat) * pixelsPerDegree,
+      y: topInset + visibleHeight / 2 + camera.y - (lat - region.lat) * pixelsPerDegree,
     };
   }
 

@@ -16,7 +16,8 @@ export interface MapViewProps {
   pins: MapPin[];
   /** The device's position, drawn with its accuracy. */
   position?: Position;
-  /** The height that other content covers at the bottom of the map. */
+  /** The heights that other content covers at the edges of the map. */
+  topInset?: number;
   bottomInset?: number;
   /** Disables gestures, for a map inside a scroll view. */
   isStatic?: boolean;

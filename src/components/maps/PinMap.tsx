@@ -10,8 +10,10 @@ import { createStyles } from '@/theme/useTheme';
 import { useBottomPadding } from '../common';
 
 const LOAD_TIMEOUT_MS = 10_000;
+// Clears a one-line overlay, and the height of a pin above its coordinates.
+const TOP_INSET = 80;
 
-interface PinMapProps extends Omit<MapViewProps, 'bottomInset' | 'onLoad'> {
+interface PinMapProps extends Omit<MapViewProps, 'topInset' | 'bottomInset' | 'onLoad'> {
   /** Shown instead of the map for as long as the map cannot load. */
   fallback: ReactNode;
   topOverlay?: ReactNode;
@@ -44,7 +46,14 @@ export function PinMap({
     <View style={styles.container}>
       {/* The map stays mounted beneath the fallback, so it appears if its tiles arrive later. */}
       <View aria-hidden={hasFailed} style={styles.container}>
-        {isAvailable && <MapView {...mapProps} bottomInset={bottomInset} onLoad={handleLoad} />}
+        {isAvailable && (
+          <MapView
+            {...mapProps}
+            topInset={topOverlay ? TOP_INSET : 0}
+            bottomInset={bottomInset}
+            onLoad={handleLoad}
+          />
+        )}
       </View>
       {hasFailed && <View style={styles.fallback}>{fallback}</View>}
       {!hasFailed && topOverlay && <View style={[styles.overlay, { top: 0 }]}>{topOverlay}</View>}

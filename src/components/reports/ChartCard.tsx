@@ -35,22 +35,7 @@ export function ChartCard({
         <Text role="heading" variant="heading" fill>
           {title}
         </Text>
-        {!isEmpty && (
-          <>
-            <IconButton
-              icon={isTable ? 'pie-chart-outline' : 'pie-chart'}
-              hue={isTable ? undefined : 'blue'}
-              label={t('reports.showChart', { title })}
-              onPress={table.close}
-            />
-            <IconButton
-              icon="list"
-              hue={isTable ? 'blue' : undefined}
-              label={t('reports.showTable', { title })}
-              onPress={table.open}
-            />
-          </>
-        )}
+        {!isEmpty && <ChartTableToggle title={title} chartIcon="pie-chart" table={table} />}
       </Row>
       {isEmpty && (
         <Row gap={12}>
@@ -63,6 +48,32 @@ export function ChartCard({
       {!isEmpty && isTable && <SliceTable slices={slices} heading={tableHeading} />}
       {!isEmpty && !isTable && <PieChart slices={slices} unit={unit} />}
     </Card>
+  );
+}
+
+interface ChartTableToggleProps {
+  title: string;
+  chartIcon: 'pie-chart' | 'bar-chart';
+  table: Disclosure;
+}
+
+export function ChartTableToggle({ title, chartIcon, table }: ChartTableToggleProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon={table.isOpen ? `${chartIcon}-outline` : chartIcon}
+        hue={table.isOpen ? undefined : 'blue'}
+        label={t('reports.showChart', { title })}
+        onPress={table.close}
+      />
+      <IconButton
+        icon="list"
+        hue={table.isOpen ? 'blue' : undefined}
+        label={t('reports.showTable', { title })}
+        onPress={table.open}
+      />
+    </>
   );
 }
 

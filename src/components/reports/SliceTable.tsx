@@ -61,9 +61,10 @@ interface TableRowProps {
   kind: keyof typeof TEXT_PROPS_BY_KIND;
   label: string;
   values: string[];
+  valueWidth?: number;
 }
 
-function TableRow({ kind, label, values }: TableRowProps): ReactNode {
+export function TableRow({ kind, label, values, valueWidth = 52 }: TableRowProps): ReactNode {
   const textProps = TEXT_PROPS_BY_KIND[kind];
   const cellRole = kind === 'header' ? 'columnheader' : 'cell';
   return (
@@ -77,7 +78,7 @@ function TableRow({ kind, label, values }: TableRowProps): ReactNode {
         {label}
       </Text>
       {values.map((value, index) => (
-        <View key={index} role={cellRole} style={styles.valueCell}>
+        <View key={index} role={cellRole} style={{ minWidth: valueWidth, alignItems: 'flex-end' }}>
           <Text {...textProps} isNumeric>
             {value}
           </Text>
@@ -90,5 +91,4 @@ function TableRow({ kind, label, values }: TableRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 8, paddingBottom: 8 },
   partRow: { paddingStart: 12, paddingTop: 0 },
-  valueCell: { minWidth: 52, alignItems: 'flex-end' },
 });

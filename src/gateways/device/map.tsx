@@ -33,6 +33,7 @@ function GoogleMapView({
   region,
   pins,
   position,
+  topInset = 0,
   bottomInset = 0,
   isStatic,
   onSelectPin,
@@ -56,7 +57,7 @@ function GoogleMapView({
       initialRegion={convertRegion(region)}
       userInterfaceStyle={colorScheme}
       // The padding keeps Google's logo visible, as its terms require.
-      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      mapPadding={isReady ? { top: topInset, right: 0, bottom: bottomInset, left: 0 } : undefined}
       showsUserLocation={position !== undefined}
       showsMyLocationButton={false}
       scrollEnabled={!isStatic}
