@@ -22,6 +22,8 @@ import { getCorrectedTimeMs, getSyncState } from './sync/state';
 
 const SCAN_BATCH_SIZE = 50;
 
+type QueuePosition = QueueRules & Pick<Campaign, 'queue' | 'cursor'>;
+
 export interface QueueRequest extends Audience, QueueRules {
   /** Plans one queue for each member who owns contacts in the audience. */
   isForTeam: boolean;
@@ -38,12 +40,16 @@ export async function planQueues(db: Db, request: QueueRequest): Promise<QueuePl
 }
 
 /** Lists the contacts from the cursor up to the first one that can still be called. */
-export async function listLeadingExcludedIds(
-  db: Db,
-  campaign: QueueRules & Pick<Campaign, 'queue' | 'cursor'>,
-): Promise<string[]> {
+export async function listLeadingExcludedIds(db: Db, campaign: QueuePosition): Promise<string[]> {
+  const index = await findCallableIndex(db, campaign);
+  if (index === campaign.cursor) return [];
   // During a full download, a missing contact is not necessarily deleted.
-  if (!(await getSyncState(db)).isDownloadComplete) return [];
+  const { isDownloadComplete } = await getSyncState(db);
+  return isDownloadComplete ? campaign.queue.slice(campaign.cursor, index) : [];
+}
+
+/** Returns the queue's length if no remaining contact can be called. */
+async function findCallableIndex(db: Db, campaign: QueuePosition): Promise<number> {
   const { queue, cursor } = campaign;
   for (let startIndex = cursor; startIndex < queue.length; startIndex += SCAN_BATCH_SIZE) {
     const batchIds = queue.slice(startIndex, startIndex + SCAN_BATCH_SIZE);
@@ -52,9 +58,9 @@ export async function listLeadingExcludedIds(
       campaign,
     );
     const offset = batchIds.findIndex((id) => plan.queue.includes(id));
-    if (offset !== -1) return queue.slice(cursor, startIndex + offset);
+    if (offset !== -1) return startIndex + offset;
   }
-  return queue.slice(cursor);
+  return queue.length;
 }
 
 /** Lists the remaining contacts outside calling hours, or none if no other contact remains. */

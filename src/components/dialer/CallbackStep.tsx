@@ -19,7 +19,7 @@ const PRESET_ICONS: Record<DuePreset, IconName> = {
 
 export function CallbackStep({ onSelect }: { onSelect(dueTime: Date): void }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatTime } = useFormat();
+  const { formatTime } = useFormat();
   const now = useCurrentTime();
   const [customTime, setCustomTime] = useState(() => getPresetDueTime('inAnHour', now));
   const isCustomTimeValid = isFuture(customTime);
@@ -28,7 +28,7 @@ export function CallbackStep({ onSelect }: { onSelect(dueTime: Date): void }): R
     const dueTime = getPresetDueTime(preset, now);
     return {
       label: t(`duePresets.${preset}`),
-      detail: preset === 'nextWeek' ? formatDateTime(dueTime) : formatTime(dueTime),
+      detail: formatTime(dueTime),
       icon: PRESET_ICONS[preset],
       hue: 'blue',
       onPress: () => onSelect(dueTime),

@@ -30,7 +30,7 @@ export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
               {label}
             </Text>
             {detail ? (
-              <Text variant="caption" color={hue}>
+              <Text variant="caption" color={hue} numberOfLines={1}>
                 {detail}
               </Text>
             ) : null}

@@ -8,6 +8,7 @@ import type { CallResult } from '@/services/callOutcomes';
 
 import { Avatar, Button, Sheet, TextInput } from '../common';
 import { CallbackStep } from './CallbackStep';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OutcomeGrid } from './OutcomeGrid';
 import { StageStep } from './StageStep';
 
@@ -65,16 +66,18 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
       isOpen={props.isOpen}
       onClose={props.onClose}
     >
-      {step?.question === 'callback' && <CallbackStep onSelect={submitCallback} />}
-      {step?.question === 'stage' && (
-        <StageStep
-          contactId={contactId}
-          offersFollowUp={!step.answers.task}
-          onSelect={(stage, followUpTime) => submitStage(step.answers, stage, followUpTime)}
-        />
-      )}
       {step ? (
-        <Button variant="link" label={t('dialer.backToOutcomes')} onPress={() => setStep(null)} />
+        <DoubleTapGuard key={step.question}>
+          {step.question === 'callback' && <CallbackStep onSelect={submitCallback} />}
+          {step.question === 'stage' && (
+            <StageStep
+              contactId={contactId}
+              offersFollowUp={!step.answers.task}
+              onSelect={(stage, followUpTime) => submitStage(step.answers, stage, followUpTime)}
+            />
+          )}
+          <Button variant="link" label={t('dialer.backToOutcomes')} onPress={() => setStep(null)} />
+        </DoubleTapGuard>
       ) : (
         <>
           <TextInput
@@ -87,7 +90,7 @@ export function OutcomeSheet(props: OutcomeSheetProps): ReactNode {
             enterKeyHint="done"
           />
           <OutcomeGrid onSelect={submitAnswers} />
-          {props.children}
+          {props.children && <DoubleTapGuard>{props.children}</DoubleTapGuard>}
         </>
       )}
     </Sheet>

@@ -34,7 +34,7 @@ function renderDialer(
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
     await pressControl(name);
-    await advanceTime(100);
+    await advanceTime(400);
   }
 }
 
@@ -112,6 +112,16 @@ test('Prospecting saves the stage and the follow-up task', async () => {
   await screen.findByText('2/2');
   expect((await getContact(db, 'lead-1')).stage).toBe('prospect');
   expect(await db.select().from(tasks)).toMatchObject([{ title: 'Follow up with Lead 1' }]);
+});
+
+test('the second tap of a double tap does not choose a stage', async () => {
+  const { db } = await renderDialer({ mode: 'prospecting' });
+  await pressButtons('Call', 'End call');
+
+  await pressControl('Wrong number');
+  await pressButtons('Client');
+
+  expect((await getContact(db, 'lead-1')).stage).toBe('lead');
 });
 
 test('"Call anyway" is logged once and holds for the next call', async () => {
