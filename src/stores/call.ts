@@ -2,18 +2,24 @@ import { create } from 'zustand';
 
 import { resetOnSessionChange } from './session';
 
+export interface FinishedCall {
+  campaignId: string | null;
+  contactId: string;
+  hasCountdown: boolean;
+}
+
 interface CallState {
   /** Whether the pending call's outcome sheet is closed. After a restart it opens. */
   isSheetHidden: boolean;
-  /** Set by an outcome after which the campaign's next contact is dialed automatically. */
-  countdown: { campaignId: string; previousContactId: string } | null;
+  /** The latest outcome logged since the dialer gained focus. */
+  finishedCall: FinishedCall | null;
   /** The logged call whose outcome is being corrected. */
   correctedCallId: string | null;
 }
 
 export const useCallStore = create<CallState>(() => ({
   isSheetHidden: false,
-  countdown: null,
+  finishedCall: null,
   correctedCallId: null,
 }));
 
@@ -27,12 +33,13 @@ export function hideOutcomeSheet(): void {
   useCallStore.setState({ isSheetHidden: true });
 }
 
-export function startCountdown(campaignId: string, previousContactId: string): void {
-  useCallStore.setState({ countdown: { campaignId, previousContactId } });
+export function setFinishedCall(finishedCall: FinishedCall | null): void {
+  useCallStore.setState({ finishedCall });
 }
 
 export function cancelCountdown(): void {
-  useCallStore.setState({ countdown: null });
+  const { finishedCall } = useCallStore.getState();
+  setFinishedCall(finishedCall && { ...finishedCall, hasCountdown: false });
 }
 
 export function setCorrectedCall(correctedCallId: string | null): void {

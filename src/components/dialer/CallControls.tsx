@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
+import { useFinishedCall } from '@/hooks/useFinishedCall';
 import { useAccount } from '@/hooks/useSession';
 import { discardPendingCall } from '@/services/calls';
 import { setCampaignPaused } from '@/services/campaigns';
@@ -14,12 +15,13 @@ import { CountdownButton } from './CountdownButton';
 
 interface CallControlsProps {
   view: DialerView;
-  hasCountdown: boolean;
+  /** Suspends the countdown, which restarts afterwards. */
+  isSending: boolean;
   onCall(): void;
 }
 
 /** The dialer's bottom row. Its main action stays at the end, under the thumb, in every state. */
-export function CallControls({ view, hasCountdown, onCall }: CallControlsProps): ReactNode {
+export function CallControls({ view, isSending, onCall }: CallControlsProps): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useAccount();
   const skip = useAction(skipContact);
@@ -27,6 +29,10 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
   const discardCall = useAction(discardPendingCall);
   const { campaign, contact, pendingCall } = view;
   const campaignId = campaign.id;
+  const finishedCall = useFinishedCall(campaignId);
+  // Until it is read again after an outcome, `view` still holds the previous contact.
+  const isDisabled =
+    isReadOnly || (finishedCall !== null && finishedCall.contactId === contact?.id);
 
   function changeStatus(isPaused: boolean): void {
     cancelCountdown();
@@ -58,13 +64,13 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
           label={t('campaigns.resume')}
           icon="play"
           fill
-          isDisabled={isReadOnly}
+          isDisabled={isDisabled}
           onPress={() => changeStatus(false)}
         />
       </ControlRow>
     );
   }
-  if (hasCountdown) {
+  if (finishedCall?.hasCountdown && !isSending && !isDisabled) {
     return (
       <ControlRow secondary={{ label: t('common.cancel'), onPress: cancelCountdown }}>
         <CountdownButton key={contact.id} onFinish={onCall} />
@@ -77,14 +83,14 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
         icon="pause"
         hue="slate"
         label={t('campaigns.pause')}
-        isDisabled={isReadOnly}
+        isDisabled={isDisabled}
         style={styles.pause}
         onPress={() => changeStatus(true)}
       />
       <Button
         variant="outline"
         label={t('dialer.skip')}
-        isDisabled={isReadOnly}
+        isDisabled={isDisabled}
         onPress={() => skip.run({ campaignId, contactId: contact.id })}
       />
       <Button
@@ -92,7 +98,7 @@ export function CallControls({ view, hasCountdown, onCall }: CallControlsProps):
         label={t('contacts.call')}
         icon="call"
         fill
-        isDisabled={isReadOnly}
+        isDisabled={isDisabled}
         onPress={onCall}
       />
     </ControlRow>

@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import { useCampaignCall } from '@/hooks/useCampaignCall';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useSendTemplate } from '@/hooks/useMessages';
 import type { DialerView } from '@/services/dialer';
-import { cancelCountdown, useCallStore } from '@/stores/call';
+import { cancelCountdown } from '@/stores/call';
 
 import { Button, Screen, ScreenScroll } from '../common';
 import { CallControls } from './CallControls';
@@ -20,31 +20,18 @@ import { EndOfQueue } from './EndOfQueue';
 import { LastCallPanel } from './LastCallPanel';
 import { SendTemplateSheet } from '../messages/SendTemplateSheet';
 
-/** Only an outcome logged while the dialer has focus may lead to an automatic call. */
-function cancelCountdownOnFocusChange(): () => void {
-  cancelCountdown();
-  return cancelCountdown;
-}
-
 export function Dialer({ view }: { view: DialerView }): ReactNode {
   const { campaign, contact, pendingCall, lastCall } = view;
   const campaignId = campaign.id;
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const campaignCall = useCampaignCall(campaignId);
   const sendTemplate = useSendTemplate();
   const templateSheet = useDisclosure();
-  // Until it is read again after an outcome, `view` still holds the previous contact.
-  const hasCountdown = useCallStore(
-    ({ countdown }) =>
-      countdown?.campaignId === campaignId && countdown.previousContactId !== contact?.id,
-  );
   const [selectedPhone, setSelectedPhone] = useState('');
   const phones = contact?.phones.filter(isCallable) ?? [];
   const phoneIndex = Math.max(phones.indexOf(selectedPhone), 0);
   const phone =
     pendingCall?.campaignId === campaignId ? pendingCall.phone : (phones[phoneIndex] ?? '');
-  useFocusEffect(cancelCountdownOnFocusChange);
 
   function openTemplateSheet(): void {
     cancelCountdown();
@@ -75,7 +62,7 @@ export function Dialer({ view }: { view: DialerView }): ReactNode {
       )}
       <CallControls
         view={view}
-        hasCountdown={hasCountdown && isFocused && !sendTemplate.isPending}
+        isSending={sendTemplate.isPending}
         onCall={() => contact && campaignCall.placeCall({ contactId: contact.id, phone })}
       />
       {!contact && !pendingCall && <Button label={t('common.done')} onPress={router.back} />}

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useGateways } from '@/hooks/useGateways';
 import { logCallOutcome } from '@/services/callOutcomes';
 import { discardPendingCall, getDurationSeconds, type PendingCallWithMode } from '@/services/calls';
-import { hideOutcomeSheet, setCorrectedCall, startCountdown, useCallStore } from '@/stores/call';
+import { hideOutcomeSheet, setCorrectedCall, setFinishedCall, useCallStore } from '@/stores/call';
 
 import { Button } from '../common';
 import { OutcomeSheet } from './OutcomeSheet';
@@ -23,10 +23,8 @@ export function PendingCallSheet({ call }: { call: PendingCallWithMode }): React
     onSuccess(result) {
       if (!result) return;
       system.playSuccessHaptic();
-      if (call.campaignId) {
-        if (result.hasCountdown) startCountdown(call.campaignId, call.contactId);
-        return;
-      }
+      setFinishedCall({ ...result, campaignId: call.campaignId, contactId: call.contactId });
+      if (call.campaignId) return;
       showToast('success', t('dialer.logged'), {
         label: t('dialer.change'),
         onPress: () => setCorrectedCall(call.id),
