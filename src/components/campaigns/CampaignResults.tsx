@@ -8,6 +8,7 @@ import type { Campaign } from '@/db/schema';
 import { OUTCOMES } from '@/domain/contacts';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { SYNC_WINDOW_DAYS } from '@/services/activities';
 import { type CampaignSummary, getCampaignSummary } from '@/services/campaignQueries';
 import { OUTCOME_HUES } from '@/theme/hues';
 import { useTheme } from '@/theme/useTheme';
@@ -25,8 +26,6 @@ import {
   Text,
 } from '../common';
 import { CountRow } from './CountRow';
-
-const SYNC_WINDOW_DAYS = 90;
 
 export function CampaignResults({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useTranslation();
