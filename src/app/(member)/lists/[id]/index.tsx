@@ -42,6 +42,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
   const selection = useContactSelection({ listId, query });
   const stageCounts = useStageCounts({ listId });
   const count = Object.values<number>(stageCounts ?? {}).reduce((sum, value) => sum + value, 0);
+  const countText = stageCounts && t('contacts.count', { count });
 
   const searchField = (
     <SearchField placeholder={t('contacts.searchPlaceholder')} value={query} onChange={setQuery} />
@@ -51,7 +52,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
   ) : (
     <Header
       title={list.name}
-      subtitle={stageCounts && `${t('contacts.count', { count })} · ${describeList(list)}`}
+      subtitle={[countText, describeList(list)].filter(Boolean).join(' · ')}
       actions={<ListMenuButton list={list} onSelectContacts={selection.startSelection} />}
     >
       {searchField}
@@ -66,7 +67,7 @@ function ListMembers({ list }: { list: ContactList }): ReactNode {
         {...contactSearch}
         scrollResetKey={query}
         header={
-          count > 0 && !query ? (
+          contactSearch.query.data?.length && !query ? (
             <ListShortcuts listId={listId} isDisabled={selection.selectedIds !== null} />
           ) : undefined
         }
