@@ -55,7 +55,7 @@ function DraftItem({ draft }: { draft: ContactDraft }): ReactNode {
   const { t } = useTranslation();
   const { formatContactName, formatPhone } = useFormat();
   const name = getFullName(draft);
-  const details = [...draft.phones.map(formatPhone), draft.company, draft.email, draft.address];
+  const details = [draft.company, draft.email, draft.address].filter(Boolean);
   return (
     <Row gap={12} style={{ paddingVertical: 10 }}>
       <Avatar recordId={name} name={name} size={40} />
@@ -70,8 +70,13 @@ function DraftItem({ draft }: { draft: ContactDraft }): ReactNode {
           )}
         </Row>
         <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {details.filter(Boolean).join(' · ') || t('contacts.noNumber')}
+          {draft.phones.map(formatPhone).join(' · ') || t('contacts.noNumber')}
         </Text>
+        {details.length > 0 && (
+          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+            {details.join(' · ')}
+          </Text>
+        )}
       </Column>
     </Row>
   );

@@ -30,8 +30,10 @@ export function readAddress(
   const [firstLine = '', ...otherLines] = readParts('address');
   const [city = ''] = readParts('city');
   const isNewPart = (part: string): boolean => !includesPart(firstLine, part);
+  // A numeric column can be exported as floats.
+  const postalCodes = readParts('postalCode').map((code) => code.replace(/\.0$/, ''));
   const area = [
-    [...readParts('region'), ...readParts('postalCode')].filter(isNewPart).join(' '),
+    [...readParts('region'), ...postalCodes].filter(isNewPart).join(' '),
     ...readParts('country').filter(isNewPart),
   ].filter(Boolean);
   // The city has its own field, so the line needs it only between a street and a wider area.

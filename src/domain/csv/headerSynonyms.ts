@@ -59,6 +59,9 @@ export const HEADER_SYNONYMS: Record<CsvField, string> = {
     عدم الاتصال, ممنوع الاتصال`,
 };
 
+/** Full-name headers that mean the company if another column names the person. */
+export const CUSTOMER_HEADERS = 'customer, customer name, client, client name, cliente, kunde';
+
 /** Words that can accompany any field, as in "Person - Name" or "Nom du client". */
 export const GENERAL_QUALIFIERS = `person, contact, customer, client, lead, value, primary, main,
   contacto, cliente, principal, kontakt, kunden, primäre, haupt, contato, contatto, principale, de,

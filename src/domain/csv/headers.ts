@@ -3,6 +3,7 @@
 import { normalizeSearchText } from '../search';
 import { ADDRESS_FIELDS, CSV_FIELDS, type CsvField } from './fields';
 import {
+  CUSTOMER_HEADERS,
   EXCLUDED_HEADER_WORDS,
   FIELD_QUALIFIERS,
   GENERAL_QUALIFIERS,
@@ -54,7 +55,7 @@ const LOCATION_PATTERNS = Object.entries(LOCATION_QUALIFIERS).map(([location, wo
 const EXCLUDED_PATTERN = new RegExp(`${buildAlternation(EXCLUDED_HEADER_WORDS)}|^id|id$`);
 
 export function matchHeader(header: string): CsvField | null {
-  const keyword = normalizeKeyword(header);
+  const keyword = normalizeKeyword(header.replace(/#$/, 'no'));
   const exactField = FIELDS_BY_SYNONYM.get(keyword);
   return exactField ?? FIELD_PATTERNS.find(({ pattern }) => pattern.test(keyword))?.field ?? null;
 }
@@ -62,6 +63,10 @@ export function matchHeader(header: string): CsvField | null {
 /** Whether `header` marks values that only resemble the contact's own phone number or email. */
 export function isExcludedHeader(header: string): boolean {
   return EXCLUDED_PATTERN.test(normalizeKeyword(header));
+}
+
+export function isCustomerHeader(header: string): boolean {
+  return parseKeywords(CUSTOMER_HEADERS).includes(normalizeKeyword(header));
 }
 
 /** Identifies the address of a column: "home" for "Home City", "2" for "Address 2 - City". */

@@ -1,6 +1,6 @@
 import { detectValueField } from './cells';
 import { type ColumnMapping, type CsvField, NAME_FIELDS } from './fields';
-import { isExcludedHeader, matchHeader } from './headers';
+import { isCustomerHeader, isExcludedHeader, matchHeader } from './headers';
 import type { CsvTable } from './table';
 
 const SAMPLE_SIZE = 20;
@@ -8,11 +8,15 @@ const SAMPLE_SIZE = 20;
 /** Suggests a field for each column from its header, or else from its values. */
 export function inferColumnMapping(table: CsvTable): ColumnMapping {
   const headerMapping = table.headers.map(matchHeader);
+  const hasPersonColumn = table.headers.some(
+    (header, index) => headerMapping[index] === 'fullName' && !isCustomerHeader(header) && !inferFieldFromValues(table, index),
+  );
   return headerMapping.map((field, columnIndex) => {
     if (field !== null && field !== 'fullName') return field;
     // A header as vague as "Contact" can also be above phone numbers.
     const valueField = inferFieldFromValues(table, columnIndex);
     if (valueField && !headerMapping.includes(valueField)) return valueField;
+    if (hasPersonColumn && isCustomerHeader(table.headers[columnIndex] ?? '')) return 'company';
     return field && resolveNameField(table, headerMapping, columnIndex);
   });
 }

@@ -30,6 +30,8 @@ test.each([
   ['Mailing Zip/Postal Code', 'postalCode'],
   ['Business Country/Region', 'country'],
   ['DoNotCall', 'dnc'],
+  ['Contact #', 'phone'],
+  ['Customer #', null],
   ['Business Fax', null],
   ['Telefax', null],
   ["Assistant's Phone", null],
@@ -51,6 +53,12 @@ test.each([
   ['Name,Renewal\nMaya,2027-01-08', null],
 ])('maps the second column of %j by its values to %s', (text, expectedField) => {
   expect(inferColumnMapping(parseCsvTable(text))).toEqual(['fullName', expectedField]);
+});
+
+test('maps a customer column to the company if another column names the person', () => {
+  const table = parseCsvTable('Customer,Contact\nNorthwind,Maya Alvarez');
+
+  expect(inferColumnMapping(table)).toEqual(['company', 'fullName']);
 });
 
 test('keeps a full-name column beside a first-name column', () => {

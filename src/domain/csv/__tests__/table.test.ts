@@ -41,6 +41,12 @@ test('keeps the first row of a file without a header', () => {
   expect(table).toMatchObject({ headers: ['', '', ''], rows: { length: 2 } });
 });
 
+test('does not take a later data row for the header', () => {
+  const { rows } = parseCsvTable('Maya,Lead,maya@example.com\nNoah,Lead,noah@example.com\nEli,Customer,Mobile');
+
+  expect(rows).toHaveLength(3);
+});
+
 test('recognizes unknown headers above phone numbers', () => {
   expect(parseCsvTable('Who,Digits\nMaya,415-555-0111').headers).toEqual(['Who', 'Digits']);
 });
