@@ -60,7 +60,7 @@ function DraftItem({ draft }: { draft: ContactDraft }): ReactNode {
     <Row gap={12} style={{ paddingVertical: 10 }}>
       <Avatar recordId={name} name={name} size={40} />
       <Column fill>
-        <Row gap={8} justify="space-between">
+        <Row gap={4} justify="space-between" wrap>
           <Text weight="semibold" numberOfLines={1}>
             {formatContactName(draft)}
           </Text>
