@@ -8,7 +8,7 @@ import { useAddressBookMenuActions } from '../addressBook/useAddressBookActions'
 import { ActionSheet, HeaderButton, type Tile } from '../common';
 import { ExportSheet } from '../csv/ExportSheet';
 
-export function ContactsMenuButton({ onSelectContacts }: { onSelectContacts?(): void }): ReactNode {
+export function ContactsMenuButton({ onSelectContacts }: { onSelectContacts(): void }): ReactNode {
   const { t } = useTranslation();
   const menu = useDisclosure();
   const exportSheet = useDisclosure();
@@ -17,7 +17,7 @@ export function ContactsMenuButton({ onSelectContacts }: { onSelectContacts?(): 
       label: t('selection.start'),
       icon: 'checkmark-circle-outline',
       hue: 'violet',
-      onPress: () => onSelectContacts?.(),
+      onPress: onSelectContacts,
     },
     {
       label: t('modules.import'),

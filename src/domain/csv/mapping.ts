@@ -9,7 +9,10 @@ const SAMPLE_SIZE = 20;
 export function inferColumnMapping(table: CsvTable): ColumnMapping {
   const headerMapping = table.headers.map(matchHeader);
   const hasPersonColumn = table.headers.some(
-    (header, index) => headerMapping[index] === 'fullName' && !isCustomerHeader(header) && !inferFieldFromValues(table, index),
+    (header, index) =>
+      headerMapping[index] === 'fullName' &&
+      !isCustomerHeader(header) &&
+      !inferFieldFromValues(table, index),
   );
   return headerMapping.map((field, columnIndex) => {
     if (field !== null && field !== 'fullName') return field;

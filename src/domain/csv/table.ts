@@ -73,7 +73,9 @@ function findHeaderIndex(rows: SourceRow[]): number {
   // A title can hold its author's email, but a second such row is data.
   const dataRowNumber = rows.filter(hasContactValue)[1]?.rowNumber ?? Infinity;
   const fieldCounts = rows.map((row) =>
-    hasContactValue(row) || row.rowNumber > dataRowNumber ? 0 : new Set(row.values.map(matchHeader).filter(Boolean)).size,
+    hasContactValue(row) || row.rowNumber > dataRowNumber
+      ? 0
+      : new Set(row.values.map(matchHeader).filter(Boolean)).size,
   );
   const maxFieldCount = Math.max(...fieldCounts);
   if (maxFieldCount > 1) return fieldCounts.indexOf(maxFieldCount);

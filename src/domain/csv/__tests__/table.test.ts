@@ -42,7 +42,9 @@ test('keeps the first row of a file without a header', () => {
 });
 
 test('does not take a later data row for the header', () => {
-  const { rows } = parseCsvTable('Maya,Lead,maya@example.com\nNoah,Lead,noah@example.com\nEli,Customer,Mobile');
+  const { rows } = parseCsvTable(
+    'Maya,Lead,maya@example.com\nNoah,Lead,noah@example.com\nEli,Customer,Mobile',
+  );
 
   expect(rows).toHaveLength(3);
 });
