@@ -1,7 +1,8 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, or } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import {
+  contacts,
   type InvoiceEmail,
   invoiceEmailEntity,
   invoiceEmails,
@@ -18,6 +19,10 @@ import { addMediaAsset } from './media';
 import { storeMediaFile } from './mediaFiles';
 import type { Session } from './session';
 import { commitAction } from './sync/action';
+import { getCorrectedTimeMs } from './sync/state';
+
+// The sender's phone can lose the invoice, so the contact's owner renders the PDF after this delay.
+const SENDER_TIMEOUT_MS = 15 * 60_000;
 
 /** Issues the invoice and queues its email. `attachInvoicePdf` continues once it has a number. */
 export function emailInvoice(
@@ -48,14 +53,17 @@ export function listInvoiceEmails(db: Db, invoiceId: string): Promise<InvoiceEma
 
 /** Lists the member's emails that lack a PDF although their invoice has its number. */
 export async function listPrintableEmails(db: Db, memberId: string): Promise<InvoiceEmail[]> {
+  const timeoutStart = new Date((await getCorrectedTimeMs(db)) - SENDER_TIMEOUT_MS).toISOString();
+  const isFallback = and(eq(contacts.ownerId, memberId), lt(invoiceEmails.createdAt, timeoutStart));
   const rows = await db
     .select({ email: invoiceEmails })
     .from(invoiceEmails)
     .innerJoin(invoices, eq(invoices.id, invoiceEmails.invoiceId))
+    .innerJoin(contacts, eq(contacts.id, invoices.contactId))
     .where(
       and(
         isNull(invoiceEmails.mediaId),
-        eq(invoiceEmails.createdBy, memberId),
+        or(eq(invoiceEmails.createdBy, memberId), isFallback),
         isNotNull(invoices.number),
         isNull(invoices.voidedAt),
       ),

@@ -11,6 +11,7 @@ import {
   getBalanceMinor,
   type InvoiceState,
 } from '@/domain/invoices';
+import { formatCalendarDate } from '@/domain/periods';
 import type { LocalFile } from '@/gateways/files';
 import { i18n } from '@/i18n';
 import { createFormatters } from '@/i18n/formatters';
@@ -60,7 +61,7 @@ function buildDocument(
   const formatters = createFormatters(t, language, organization.country, organization.currency);
   const { formatMoney, formatNumber, formatDateWithYear } = formatters;
   const formatDay = (timestamp: string): string =>
-    formatDateWithYear(new TZDate(timestamp, organization.timeZone).toISOString().slice(0, 10));
+    formatDateWithYear(formatCalendarDate(new TZDate(timestamp, organization.timeZone)));
   const status = deriveInvoiceStatus(invoice);
   const balanceMinor = getBalanceMinor(invoice);
   const balance = {

@@ -13,12 +13,10 @@ INVOICE_EMAIL = SyncedEntity(
     rep_filter=lambda rep_id: match_owned_contact(InvoiceEmail.contact_id, rep_id),
     author_column="created_by",
     references={
-        # A former owner's phone cannot render the PDF, so the op fails where the rep sees it.
         "invoice_id": Reference("invoice"),
         "contact_id": CONTACT_REFERENCE,
         "media_id": MEDIA_REFERENCE,
     },
-    update_permission="author",
     delete_permission="nobody",
     immutable_columns=("invoice_id", "contact_id", "recipient", "created_at"),
     rules=InvoiceEmailRules,

@@ -8,6 +8,9 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Column, Icon, type IconName, Row, Text } from '../common';
 
+// A longer amount does not fit a 320-point screen in the display size.
+const MAX_DISPLAY_LENGTH = 13;
+
 interface AmountCardProps {
   label: string;
   amountMinor: number;
@@ -36,12 +39,13 @@ export function AmountCard({ label, amountMinor, icon, figures }: AmountCardProp
 }
 
 function Figure({ label, value, isEmphasized }: LabeledValue): ReactNode {
+  const largeVariant = value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
   return (
     <Column accessible aria-label={`${label}: ${value}`} style={{ flexGrow: 1, flexShrink: 1 }}>
       <Text variant="secondary" color="onFill">
         {label}
       </Text>
-      <Text variant={isEmphasized ? 'display' : 'heading'} color="onFill" isNumeric>
+      <Text variant={isEmphasized ? largeVariant : 'heading'} color="onFill" isNumeric>
         {value}
       </Text>
     </Column>

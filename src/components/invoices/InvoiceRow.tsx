@@ -48,7 +48,7 @@ export function InvoiceRow({ invoice, today }: InvoiceProps): ReactNode {
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
             {[getInvoiceTitle(t, invoice), dateLabel].join(' · ')}
           </Text>
-          <Row gap={8} justify="space-between" style={{ marginTop: 4 }}>
+          <Row wrap gap={4} justify="space-between" style={{ marginTop: 4 }}>
             <InvoiceStatusPill invoice={invoice} today={today} />
             {invoice.paidMinor > 0 && balanceMinor > 0 && (
               <Text variant="caption" color="textMuted" isNumeric>

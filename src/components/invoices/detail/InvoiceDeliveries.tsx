@@ -35,7 +35,8 @@ export function InvoiceEmails({ invoice }: InvoicePartProps): ReactNode {
   const { data: emails = [] } = useLocalQuery(['invoiceEmails', invoice.id], (db) =>
     listInvoiceEmails(db, invoice.id),
   );
-  const unsentTitle = t(invoice.voidedAt ? 'invoices.emailCanceled' : 'invoices.emailWaiting');
+  const isCanceled = invoice.voidedAt !== null || invoice.contact === null;
+  const unsentTitle = t(isCanceled ? 'invoices.emailCanceled' : 'invoices.emailWaiting');
   if (emails.length === 0) return null;
   return (
     <RowGroup>
