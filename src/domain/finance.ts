@@ -7,6 +7,10 @@ export type OverdueInvoice = FinanceReport['overdueInvoices'][number];
 
 export const FINANCE_SERIES = ['invoiced', 'paid'] as const;
 
+export function hasAmounts({ invoicedMinor, paidMinor }: FinanceBucket): boolean {
+  return Boolean(invoicedMinor || paidMinor);
+}
+
 /** Returns the top, middle and bottom of a chart axis in minor units, each a round amount. */
 export function getAxisTicks(buckets: FinanceBucket[], currency: string): [number, number, number] {
   const amounts = buckets.flatMap(({ invoicedMinor = 0, paidMinor = 0 }) => [

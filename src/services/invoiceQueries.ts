@@ -49,12 +49,13 @@ const PAID_MINOR = sql<number>`(
 )`;
 const BALANCE_MINOR = sql`${invoices.totalMinor} - ${PAID_MINOR}`;
 const IS_VOID = sql`${invoices.voidedAt} IS NOT NULL`;
+const PAYABLE_MINOR = sql`iif(${IS_VOID}, 0, ${invoices.totalMinor})`;
 const IS_PAYABLE = sql`${invoices.issuedAt} IS NOT NULL AND ${invoices.voidedAt} IS NULL`;
 
 function buildTabFilters(today: string): Record<InvoiceTab, SQL> {
   return {
     all: sql`TRUE`,
-    overpaid: sql`${PAID_MINOR} > iif(${IS_VOID}, 0, ${invoices.totalMinor})`,
+    overpaid: sql`${PAID_MINOR} > ${PAYABLE_MINOR}`,
     unpaid: sql`${IS_PAYABLE} AND ${BALANCE_MINOR} > 0`,
     overdue: sql`${IS_PAYABLE} AND ${invoices.dueAt} < ${today} AND ${BALANCE_MINOR} > 0`,
     paid: sql`${IS_PAYABLE} AND ${BALANCE_MINOR} <= 0`,
@@ -112,12 +113,14 @@ export async function summarizeInvoices(db: Db, today: string): Promise<InvoiceS
   const { overpaid, unpaid, overdue } = buildTabFilters(today);
   const [summary] = await db
     .select({
-      invoiceCount: sql<number>`count(*)`,
+      invoiceCount: db.$count(invoices),
       overpaidCount: sql<number>`count(*) FILTER (WHERE ${overpaid})`,
       outstandingMinor: sql<number>`total(${BALANCE_MINOR}) FILTER (WHERE ${unpaid})`,
       overdueMinor: sql<number>`total(${BALANCE_MINOR}) FILTER (WHERE ${overdue})`,
     })
-    .from(invoices);
+    .from(invoices)
+    // Most invoices are settled. Excluding them first sums their payments only once.
+    .where(sql`${PAID_MINOR} <> ${PAYABLE_MINOR}`);
   // An aggregate without GROUP BY returns exactly one row.
   return summary as InvoiceSummary;
 }

@@ -13,7 +13,7 @@ PaymentMethod = Literal["card", "cash", "check"]
 
 UNPAID_STATUSES: tuple[InvoiceStatus, ...] = ("sent", "partially_paid")
 # Included in indexes, so that the finance report aggregates without reading table rows.
-REPORT_COLUMNS = ["contact_id", "total_minor", "paid_minor"]
+REPORT_COLUMNS = ["status", "contact_id", "total_minor", "paid_minor"]
 
 
 class Invoice(SyncedModel):
@@ -21,8 +21,15 @@ class Invoice(SyncedModel):
     __table_args__ = (
         build_sync_index(),
         sa.UniqueConstraint("org_id", "sequence_number"),
-        sa.Index(None, "org_id", "issued_at", postgresql_include=["status", *REPORT_COLUMNS]),
-        sa.Index(None, "org_id", "status", "due_at", postgresql_include=REPORT_COLUMNS),
+        sa.Index(None, "org_id", "issued_at", postgresql_include=REPORT_COLUMNS),
+        sa.Index(
+            None,
+            "org_id",
+            "due_at",
+            "sequence_number",
+            postgresql_include=REPORT_COLUMNS,
+            postgresql_where=sa.text(f"status IN {UNPAID_STATUSES}"),
+        ),
     )
 
     contact_id: Mapped[UUID] = mapped_column(index=True)

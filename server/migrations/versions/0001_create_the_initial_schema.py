@@ -495,18 +495,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invoices_contact_id"), "invoices", ["contact_id"], unique=False)
     op.create_index(
+        op.f("ix_invoices_org_id_due_at_sequence_number"),
+        "invoices",
+        ["org_id", "due_at", "sequence_number"],
+        unique=False,
+        postgresql_include=["status", "contact_id", "total_minor", "paid_minor"],
+        postgresql_where=sa.text("status IN ('sent', 'partially_paid')"),
+    )
+    op.create_index(
         op.f("ix_invoices_org_id_issued_at"),
         "invoices",
         ["org_id", "issued_at"],
         unique=False,
         postgresql_include=["status", "contact_id", "total_minor", "paid_minor"],
-    )
-    op.create_index(
-        op.f("ix_invoices_org_id_status_due_at"),
-        "invoices",
-        ["org_id", "status", "due_at"],
-        unique=False,
-        postgresql_include=["contact_id", "total_minor", "paid_minor"],
     )
     op.create_index(
         op.f("ix_invoices_org_id_sync_version_id"),

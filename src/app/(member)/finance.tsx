@@ -13,12 +13,15 @@ import {
 } from '@/components/common';
 import { AmountCard } from '@/components/finance/AmountCard';
 import { FinanceChart } from '@/components/finance/FinanceChart';
+import { FinanceTable } from '@/components/finance/FinanceTable';
 import { OverdueSection } from '@/components/finance/OverdueSection';
+import { ChartTableToggle } from '@/components/reports/ChartCard';
 import { PeriodPicker } from '@/components/reports/PeriodPicker';
 import { ReportScroll } from '@/components/reports/ReportScroll';
-import type { FinanceReport } from '@/domain/finance';
+import { type FinanceReport, hasAmounts } from '@/domain/finance';
 import type { PeriodSelection } from '@/domain/periods';
 import { useCachedReport } from '@/hooks/useCachedReport';
+import { type Disclosure, useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
 
 export default function FinanceScreen(): ReactNode {
@@ -27,6 +30,7 @@ export default function FinanceScreen(): ReactNode {
   const query = useCachedReport(['finance'], selection, ({ api }, period) =>
     api.request('get', '/reports/finance', { query: period }),
   );
+  const table = useDisclosure();
   const header = (
     <Header title={t('modules.finance')}>
       <PeriodPicker value={selection} onChange={setSelection} />
@@ -42,13 +46,19 @@ export default function FinanceScreen(): ReactNode {
   return (
     <Screen header={header}>
       <ReportScroll query={query} skeleton={skeleton}>
-        {(report) => <FinanceSummary report={report} />}
+        {(report) => <FinanceSummary report={report} table={table} />}
       </ReportScroll>
     </Screen>
   );
 }
 
-function FinanceSummary({ report }: { report: FinanceReport }): ReactNode {
+function FinanceSummary({
+  report,
+  table,
+}: {
+  report: FinanceReport;
+  table: Disclosure;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   return (
@@ -62,12 +72,19 @@ function FinanceSummary({ report }: { report: FinanceReport }): ReactNode {
           { label: t('finance.outstanding'), value: formatMoney(report.outstandingMinor) },
         ]}
       />
-      {report.buckets.some((bucket) => bucket.invoicedMinor || bucket.paidMinor) ? (
-        <Card>
-          <Text role="heading" variant="heading">
-            {t('finance.chartTitle')}
-          </Text>
-          <FinanceChart buckets={report.buckets} />
+      {report.buckets.some(hasAmounts) ? (
+        <Card style={{ paddingTop: 10 }}>
+          <Row>
+            <Text role="heading" variant="heading" fill>
+              {t('finance.chartTitle')}
+            </Text>
+            <ChartTableToggle title={t('finance.chartTitle')} chartIcon="bar-chart" table={table} />
+          </Row>
+          {table.isOpen ? (
+            <FinanceTable buckets={report.buckets} />
+          ) : (
+            <FinanceChart buckets={report.buckets} />
+          )}
         </Card>
       ) : (
         <Card padding={0}>
