@@ -6,6 +6,7 @@ import {
   Card,
   EmptyState,
   Header,
+  Row,
   Screen,
   SkeletonBlock,
   SkeletonRows,
