@@ -34,7 +34,7 @@ def render_message_page(
 
     The button posts to the page's own address. `language` defaults to the browser's.
     """
-    language = language or _get_browser_language()
+    language = language or get_browser_language()
     translations = load_translations(feature_name, language)
     texts = {
         part: translations.get(f"{page_name}_{part}", "").format_map(parameters or {})
@@ -45,5 +45,5 @@ def render_message_page(
     return Response(page, status, PAGE_HEADERS)
 
 
-def _get_browser_language() -> Language:
+def get_browser_language() -> Language:
     return cast(Language, request.accept_languages.best_match(get_args(Language), "en"))

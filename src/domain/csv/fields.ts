@@ -40,8 +40,10 @@ export interface MappedColumn {
 
 /** Returns the trimmed, non-empty cells of `row` in those `columns` that are mapped to `field`. */
 export function getFieldValues(row: string[], columns: MappedColumn[], field: CsvField): string[] {
-  return columns
-    .filter((column) => column.field === field)
-    .map((column) => row[column.index]?.trim() ?? '')
-    .filter(Boolean);
+  const values: string[] = [];
+  for (const column of columns) {
+    const value = column.field === field && row[column.index]?.trim();
+    if (value) values.push(value);
+  }
+  return values;
 }

@@ -100,17 +100,17 @@ function isLabelRow(row: SourceRow, rows: SourceRow[]): boolean {
 
 function removeFooter(rows: SourceRow[]): SourceRow[] {
   if ((rows[0]?.values.length ?? 0) < 2) return rows;
-  const candidateIndex = rows.map(isFooterCandidate).lastIndexOf(false) + 1;
-  const lastSummaryIndex = rows.map(isSummaryRow).lastIndexOf(true);
+  const candidateIndex = rows.findLastIndex((row) => !isFooterCandidate(row)) + 1;
   // A lone value can also be a contact with only a name, so the footer needs a summary row.
-  let footerIndex = rows.findIndex(
+  const lastSummaryIndex = candidateIndex + rows.slice(candidateIndex).findLastIndex(isSummaryRow);
+  const blockIndex = rows.findIndex(
     (row, index) =>
       index >= candidateIndex &&
       index <= lastSummaryIndex &&
       row.rowNumber - (rows[index - 1]?.rowNumber ?? row.rowNumber) > 1,
   );
-  if (footerIndex < 0) footerIndex = rows.length;
-  return rows.slice(0, rows.slice(0, footerIndex).map(isSummaryRow).lastIndexOf(false) + 1);
+  const bodyRows = blockIndex < 0 ? rows : rows.slice(0, blockIndex);
+  return bodyRows.slice(0, bodyRows.findLastIndex((row) => !isSummaryRow(row)) + 1);
 }
 
 function isFooterCandidate(row: SourceRow): boolean {
