@@ -53,10 +53,10 @@ CANONICAL_TOKENS = STREET_TYPES | DIRECTIONS | ORDINALS | {"saint": STREET_TYPES
 HOUSE_NUMBER_PATTERN = re.compile(r"([0-9]{1,6})[a-z]?")
 ORDINAL_ENDING_PATTERN = re.compile(r"(?<=[0-9])(?:st|nd|rd|th)\b")
 COMPOUND_TYPE_PATTERN = re.compile(r"\B(?=str(?:asse)?\b)")
-FRACTION_PATTERN = re.compile(r"(?<=[0-9])(?:\.5\b|[ -]1/2\b| ?½)")
+FRACTION_PATTERN = re.compile(r"(?<=[0-9])(?:\.[05]\b|[ -]1/2\b| ?½)")
 UNIT_PATTERN = re.compile(
-    r"(?:\b(?:apartment|apt|bldg|box|building|flat|floor|lot|room|space|spc|ste|suite|unit)\b"
-    r"\.? ?#?|#) ?([a-z]{0,2}-?[0-9][\w-]*|[a-z]|(?<=#)[a-z]{2})\b"
+    r"(?:\b(?:apartment|apt|bldg|box|building|condo|flat|floor|lot|room|space|spc|ste|suite|unit)"
+    r"\b\.? ?#?|#) ?([a-z]{0,2}-?[0-9][\w-]*|[a-z]|(?<=#)[a-z]{2})\b"
     r"|\b[0-9]+(?:st|nd|rd|th) floor\b",
     re.IGNORECASE,
 )

@@ -75,6 +75,13 @@ def test_imported_points_refine_an_address(import_file, address, expected_result
     assert geocode_to_lat(address) == expected_result
 
 
+@pytest.mark.parametrize("number", ["1216.0", "1,216", "1216 1/2", "1216A"])
+def test_house_number_is_read_as_an_integer(import_file, number):
+    import_file(f'LON,LAT,NUMBER,STREET,CITY\n-97.74,30.201,"{number}",ELM ST,AUSTIN'.encode())
+
+    assert geocode_to_lat("1216 Elm St, Austin") == (30.201, "address")
+
+
 def test_import_reports_skipped_rows(import_file):
     assert "6 imported, 2 skipped" in import_file(ADDRESS_CSV).output
 

@@ -26,7 +26,6 @@ export function ChartCard({
   slices,
   table,
 }: ChartCardProps): ReactNode {
-  const { t } = useTranslation();
   const isTable = table.isOpen;
   const isEmpty = slices.length === 0;
   return (

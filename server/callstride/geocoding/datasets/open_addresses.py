@@ -70,7 +70,8 @@ def _build_row(record: Record, country: str, default_region: str) -> RowValues |
     coordinates = parse_coordinates(record["lat"], record["lon"])
     if not coordinates or not record["number"] or max(map(len, record.values())) > MAX_FIELD_LENGTH:
         return None
-    street = parse_street(split_segments(f"{remove_fraction(record['number'])} {record['street']}"))
+    number = remove_fraction(record["number"]).replace(",", "")
+    street = parse_street(split_segments(f"{number} {record['street']}"))
     if not street:
         return None
     return {
@@ -80,7 +81,7 @@ def _build_row(record: Record, country: str, default_region: str) -> RowValues |
         "street_type": street.street_type,
         "unit_key": extract_unit(record["unit"])[1] or build_key(record["unit"]),
         "town_key": build_key(record["city"]),
-        "postal_code_key": build_area_key(record["postcode"]),
+        "postal_code_key": build_area_key(remove_fraction(record["postcode"])),
         "label": _format_label(record, country, record["region"] or default_region),
     }
 
