@@ -108,6 +108,7 @@ export class InMemoryApi {
       records,
       removedIds,
       cursor: String(endIndex),
+      epoch: 'test-epoch',
       hasMore: endIndex < this.changes.length,
       isReset: since === '',
       totalCount: since === '' ? this.changes.length : null,

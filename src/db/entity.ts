@@ -8,7 +8,7 @@ export const syncedColumns = {
   updatedAt: text().notNull(),
 };
 
-export type SyncedTable = SQLiteTable & { id: SQLiteColumn };
+export type SyncedTable = SQLiteTable & { id: SQLiteColumn; updatedAt: SQLiteColumn };
 
 export interface SyncedRow {
   id: string;
@@ -29,6 +29,8 @@ export interface Entity<
   isRetainedOnReset?: boolean;
   /** The server accepts upserts while the organization is read-only. */
   isExemptFromReadOnly?: boolean;
+  /** Its ops make the server send mail, so they are not repeated after a database restore. */
+  sendsMail?: boolean;
   /**
    * A rejection of a created record that is discarded automatically, unless a later action depends
    * on the record. Retry then merges `retryPayload` into the op.

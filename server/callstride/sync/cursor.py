@@ -31,6 +31,14 @@ def get_epoch(member: Member) -> str:
     return f"{member.organization.sync_epoch.hex}-{member.role}"
 
 
+def require_current_epoch(member: Member, client_epoch: UUID | None) -> None:
+    """Refuse a client that must first resend the ops that a database restore may have lost."""
+    if client_epoch not in (None, member.organization.sync_epoch):
+        raise ApiError(
+            HTTPStatus.CONFLICT, "database_restored", f"epoch={client_epoch} precedes a restore"
+        )
+
+
 def encode_cursor(cursor: Cursor) -> str:
     return f"{cursor.epoch}.{cursor.version}.{cursor.table_name}.{cursor.row_id.hex}"
 

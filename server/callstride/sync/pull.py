@@ -45,6 +45,7 @@ def pull_changes(member: Member, since: str, limit: int) -> bytes:
             "records": records,
             "removedIds": removed_ids,
             "cursor": encode_cursor(Cursor(head.epoch, *rows[-1][:3]) if has_more else head),
+            "epoch": member.organization.sync_epoch,
             "hasMore": has_more,
             "isReset": is_reset,
             "totalCount": _count_records(member) if is_reset else None,

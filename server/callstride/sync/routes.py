@@ -6,6 +6,7 @@ from flask import Response
 from callstride.auth.guards import get_current_member, token_auth
 from callstride.core.database import db
 from callstride.organizations.models import Organization
+from callstride.sync.cursor import require_current_epoch
 from callstride.sync.pull import pull_changes
 from callstride.sync.push import push_ops
 from callstride.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -18,7 +19,9 @@ blueprint = APIBlueprint("sync", __name__, cli_group="sync")
 @blueprint.input(PullQuery, location="query", arg_name="query")
 @blueprint.output(PullResponse)
 def get_changes(query: PullQuery) -> Response:
-    body = pull_changes(get_current_member(), query.since, query.limit)
+    member = get_current_member()
+    require_current_epoch(member, query.epoch)
+    body = pull_changes(member, query.since, query.limit)
     return Response(body, mimetype="application/json")
 
 
@@ -27,7 +30,9 @@ def get_changes(query: PullQuery) -> Response:
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
 def post_ops(body: PushRequest) -> PushResponse:
-    return PushResponse(results=push_ops(get_current_member(), body.ops))
+    member = get_current_member()
+    require_current_epoch(member, body.epoch)
+    return PushResponse(results=push_ops(member, body.ops))
 
 
 @blueprint.cli.command("reset-epoch")

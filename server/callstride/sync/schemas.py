@@ -57,7 +57,11 @@ else:
     Records = _build_records_schema()
 
 
-class PushRequest(ApiSchema):
+class SyncRequest(ApiSchema):
+    epoch: UUID | None = Field(default=None, description="The epoch of the client's latest pull")
+
+
+class PushRequest(SyncRequest):
     # Each op is validated separately, so that an invalid op does not reject its batch.
     ops: list[SkipValidation[EntityOpBody]] = Field(max_length=MAX_BATCH_SIZE)
 
@@ -75,7 +79,7 @@ class PushResponse(ApiSchema):
     results: list[OpResult] = Field(description="One result per op, in request order")
 
 
-class PullQuery(ApiSchema):
+class PullQuery(SyncRequest):
     since: ShortText = ""
     limit: int = Field(default=2000, ge=1, le=MAX_PAGE_SIZE)
 
@@ -84,6 +88,7 @@ class PullResponse(ApiSchema):
     records: Records
     removed_ids: dict[str, list[UUID]]
     cursor: str
+    epoch: UUID = Field(description="Changes when the database is restored from a backup")
     has_more: bool
     is_reset: bool = Field(description="True on the first page of a full download")
     total_count: int | None = Field(description="The size of a full download, on its first page")

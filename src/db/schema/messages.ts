@@ -70,6 +70,7 @@ export const emailMessageEntity = defineEntity({
   entityName: 'emailMessage',
   table: emailMessages,
   authorColumn: 'senderId',
+  sendsMail: true,
 });
 
 export const emailOptOutEntity = defineEntity({ entityName: 'emailOptOut', table: emailOptOuts });

@@ -5,6 +5,7 @@ import { getErrorCode } from '@/domain/errors';
 
 import { type DownloadProgress, pullChanges } from './pull';
 import { pushPendingOps, type SyncContext } from './push';
+import { requeueSentOps } from './sentOps';
 
 const DEBOUNCE_MS = 150;
 const INITIAL_RETRY_DELAY_MS = 2000;
@@ -70,10 +71,7 @@ export class SyncEngine {
     const { setState } = this.statusStore;
     setState({ isSyncing: true });
     try {
-      await pushPendingOps(this.context);
-      await pullChanges(this.context, {
-        onProgress: (downloadProgress) => setState({ downloadProgress }),
-      });
+      await this.exchangeChanges().catch((error: unknown) => this.recoverFromRestore(error));
       this.failureCount = 0;
       setState((status) => ({
         errorCode: null,
@@ -85,6 +83,19 @@ export class SyncEngine {
     } finally {
       setState({ isSyncing: false, downloadProgress: null });
     }
+  }
+
+  private async exchangeChanges(): Promise<void> {
+    await pushPendingOps(this.context);
+    await pullChanges(this.context, {
+      onProgress: (downloadProgress) => this.statusStore.setState({ downloadProgress }),
+    });
+  }
+
+  private async recoverFromRestore(error: unknown): Promise<void> {
+    if (getErrorCode(error) !== 'database_restored') throw error;
+    await this.context.database.runTransaction(requeueSentOps);
+    await this.exchangeChanges();
   }
 
   private scheduleRetry(): void {

@@ -43,7 +43,10 @@ async function applyEntityChanges(db: Db, entity: Entity, changes: RowChange[]):
       rows.delete(recordId);
       deletedIds.push(recordId);
     } else if (row) {
-      rows.set(recordId, { ...row, ...payload, id: recordId, updatedAt });
+      // A replayed op can be older than the pulled row, whose time the next edit must exceed.
+      const rowTime = rows.get(recordId)?.updatedAt ?? updatedAt;
+      const latestTime = rowTime > updatedAt ? rowTime : updatedAt;
+      rows.set(recordId, { ...row, ...payload, id: recordId, updatedAt: latestTime });
     }
   }
   await saveRows(db, entity, [...rows.values()]);

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { replaceRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 import { ENTITIES } from '@/db/entities';
@@ -12,6 +14,8 @@ import type { ApiClient } from '../api/client';
 
 // A smaller change in the measured offset is network latency, and would reorder recent actions.
 const CLOCK_TOLERANCE_MS = 2000;
+// The `updatedAt` of a retained row that the current full download has not yet replaced.
+const STALE_ROW_TIME = new Date(0).toISOString();
 
 export interface DownloadProgress {
   receivedCount: number;
@@ -30,15 +34,14 @@ export async function pullChanges(
   { database, api }: SyncContext,
   { pageSize, onProgress }: PullOptions = {},
 ): Promise<void> {
-  const { cursor } = await getSyncState(database.db);
-  let page = await fetchPage(api, cursor, pageSize);
+  let page = await fetchPage(api, await getSyncState(database.db), pageSize);
   const { totalCount } = page;
   let receivedCount = 0;
   for (;;) {
     const currentPage = page;
     // The next page downloads while this one is written.
     const [nextPage, rowCount] = await Promise.all([
-      currentPage.hasMore ? fetchPage(api, currentPage.cursor, pageSize) : null,
+      currentPage.hasMore ? fetchPage(api, currentPage, pageSize) : null,
       database.runTransaction((db) => applyPage(db, currentPage)),
     ]);
     if (!nextPage) return;
@@ -48,8 +51,13 @@ export async function pullChanges(
   }
 }
 
-async function fetchPage(api: ApiClient, since: string, limit?: number): Promise<Page> {
-  const page = await api.request('get', '/sync', { query: { since, limit } });
+async function fetchPage(
+  api: ApiClient,
+  { cursor, epoch }: Pick<SyncState, 'cursor' | 'epoch'>,
+  limit?: number,
+): Promise<Page> {
+  const query = { since: cursor, epoch: epoch ?? undefined, limit };
+  const page = await api.request('get', '/sync', { query });
   return { ...page, clockOffsetMs: Date.parse(page.serverTime) - Date.now() };
 }
 
@@ -67,14 +75,18 @@ async function applyPage(db: Db, page: Page): Promise<number> {
     removedCount += removedIds.length;
   }
   await replayPendingOps(db, savedIds);
-  await replaceRows(db, syncState, [buildSyncState(await getSyncState(db), page)]);
+  const previousState = await getSyncState(db);
+  const isFullDownload = page.isReset || !previousState.isDownloadComplete;
+  if (isFullDownload && !page.hasMore) await deleteStaleRows(db);
+  await replaceRows(db, syncState, [buildSyncState(previousState, page)]);
   return savedIds.length + removedCount;
 }
 
 /** Empties the synced tables, except for records that exist only in the queue. */
 async function clearDownloadedRows(db: Db): Promise<void> {
-  for (const entity of ENTITIES) {
-    if (!entity.isRetainedOnReset) await db.delete(entity.table);
+  for (const { table, isRetainedOnReset } of ENTITIES) {
+    if (isRetainedOnReset) await db.update(table).set({ updatedAt: STALE_ROW_TIME });
+    else await db.delete(table);
   }
   const queue = await listOps(db);
   const unsentIds = new Set(queue.filter((op) => op.isCreate).map((op) => op.recordId));
@@ -84,11 +96,18 @@ async function clearDownloadedRows(db: Db): Promise<void> {
   );
 }
 
+async function deleteStaleRows(db: Db): Promise<void> {
+  for (const { table, isRetainedOnReset } of ENTITIES) {
+    if (isRetainedOnReset) await db.delete(table).where(eq(table.updatedAt, STALE_ROW_TIME));
+  }
+}
+
 function buildSyncState(previous: SyncState, page: Page): SyncState {
   const hasClockMoved = Math.abs(page.clockOffsetMs - previous.clockOffsetMs) > CLOCK_TOLERANCE_MS;
   return {
     id: previous.id,
     cursor: page.cursor,
+    epoch: page.epoch,
     isDownloadComplete: !page.hasMore || (previous.isDownloadComplete && !page.isReset),
     clockOffsetMs: hasClockMoved ? page.clockOffsetMs : previous.clockOffsetMs,
     lastSyncedAt: page.hasMore ? previous.lastSyncedAt : new Date().toISOString(),

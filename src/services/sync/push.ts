@@ -12,6 +12,8 @@ import type { ServiceContext } from '../context';
 import { discardUnusedRecords, isExpectedRejection } from './failedOps';
 import { saveRows } from './localRows';
 import { replayPendingOps } from './queue';
+import { retainSentOps } from './sentOps';
+import { getSyncState } from './state';
 
 const MAX_BATCH_SIZE = 1000;
 // Keeps a request within the 15 s timeout on a slow uplink.
@@ -42,8 +44,9 @@ async function pushMatchingOps({ database, api }: SyncContext, filter?: SQL): Pr
       .update(syncOps)
       .set({ attempts: sql`${syncOps.attempts} + 1` })
       .where(matchOps(ops));
+    const { epoch } = await getSyncState(database.db);
     const { results } = await api.request('post', '/sync/ops', {
-      body: { ops: ops.map(buildOpBody) },
+      body: { epoch, ops: ops.map(buildOpBody) },
     });
     await database.runTransaction((db) => applyResults(db, ops, results));
   }
@@ -84,8 +87,10 @@ async function applyResults(db: Db, ops: SyncOp[], results: OpResult[]): Promise
   const failedOps = opResults
     .filter(({ status }) => status >= 400)
     .map(({ op, code }): SyncOp => ({ ...op, status: 'failed', errorCode: code }));
+  const acceptedOps = opResults.filter(({ status }) => status < 400).map(({ op }) => op);
   await db.delete(syncOps).where(matchOps(ops));
   await replaceRows(db, syncOps, failedOps);
+  await retainSentOps(db, acceptedOps);
 
   const corrections = opResults.flatMap(({ op, record }) => (record ? [{ op, record }] : []));
   for (const [entityName, group] of groupByKey(corrections, ({ op }) => op.entity)) {

@@ -4,6 +4,7 @@ import { type SyncState, syncState } from '@/db/schema';
 const INITIAL_STATE: SyncState = {
   id: 1,
   cursor: '',
+  epoch: null,
   isDownloadComplete: false,
   clockOffsetMs: 0,
   lastSyncedAt: null,

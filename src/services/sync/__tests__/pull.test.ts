@@ -1,7 +1,8 @@
-import { syncState } from '@/db/schema';
+import { members, syncState } from '@/db/schema';
 import { createSignedInDevice } from '@dev/testing/device';
-import { buildContact, buildDncEntry } from '@dev/testing/records';
+import { buildContact, buildDncEntry, buildMember } from '@dev/testing/records';
 
+import { listMembers } from '../../account';
 import { findContact } from '../../contactQueries';
 import { createContact, updateContact } from '../../contacts';
 import { pullChanges } from '../pull';
@@ -62,4 +63,23 @@ test('a full download reports its progress', async () => {
     { receivedCount: 1, totalCount: 3 },
     { receivedCount: 2, totalCount: 3 },
   ]);
+});
+
+test('a full download removes a member whom the server no longer has', async () => {
+  await db.insert(members).values(buildMember({ id: 'lost-member-id' }));
+  await db.update(syncState).set({ cursor: '' });
+
+  await pullChanges(session, { pageSize: 1 });
+
+  expect(await listMembers(db)).toMatchObject([{ id: session.memberId }]);
+});
+
+test("rule 2: replaying an older op keeps the pulled row's time", async () => {
+  const updatedAt = new Date(Date.now() + 60_000).toISOString();
+  await updateContact(session, { contactId: contact.id, fields: { city: 'Waco' } });
+  api.saveRecord('contact', { ...contact, updatedAt });
+
+  await pullChanges(session);
+
+  expect(await findContact(db, contact.id)).toMatchObject({ updatedAt });
 });
