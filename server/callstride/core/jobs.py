@@ -7,6 +7,7 @@ from kombu.exceptions import OperationalError
 
 from callstride.core.database import run_after_commit
 from callstride.core.features import import_feature_modules
+from callstride.core.redis_options import REDIS_TIMEOUTS
 from callstride.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -22,7 +23,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            "socket_connect_timeout": 1,
+            **REDIS_TIMEOUTS,
             "max_retries": 0,
         },
         broker_connection_max_retries=None,
