@@ -308,6 +308,20 @@ CREATE TABLE `cachedReports` (
 	`fetchedAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `sentOps` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`actionId` text NOT NULL,
+	`entity` text NOT NULL,
+	`recordId` text NOT NULL,
+	`op` text NOT NULL,
+	`isCreate` integer NOT NULL,
+	`payload` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	`sentAtMs` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sentOpsByTime` ON `sentOps` (`sentAtMs`);--> statement-breakpoint
 CREATE TABLE `syncOps` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -327,6 +341,7 @@ CREATE INDEX `syncOpsByStatus` ON `syncOps` (`status`);--> statement-breakpoint
 CREATE TABLE `syncState` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` text NOT NULL,
+	`epoch` text,
 	`isDownloadComplete` integer NOT NULL,
 	`clockOffsetMs` integer NOT NULL,
 	`lastSyncedAt` text

@@ -51,7 +51,9 @@ def attach_stand_in(app: Flask, context: StandInContext) -> dict[str, str]:
 
 
 def _list_messages(sink: SmtpSink, recipient: str | None) -> list[MessageSummary]:
-    indexes = reversed(range(len(sink.raw_messages)))
+    # Parsing is slow, so it is limited to the messages whose bytes contain the local part.
+    local_part = (recipient or "").partition("@")[0].encode()
+    indexes = [index for index, raw in enumerate(sink.raw_messages) if local_part in raw][::-1]
     summaries = (_summarize_message(index, sink.get_message(index)) for index in indexes)
     matches = (summary for summary in summaries if (recipient or "") in summary.to)
     return list(islice(matches, MAX_LISTED_MESSAGES))
