@@ -9,6 +9,7 @@ import { createSocketRealtime } from '@/gateways/device/realtime';
 
 import { fakePush } from './FakePushGateway';
 import { fakeGateways } from './gateways';
+import { LayoutDirectionRoot } from './gateways/layoutDirection';
 import { createHttpConfig, followBrowserConnectivity } from './gateways/network';
 import { SystemOverlays } from './gateways/SystemOverlays';
 import { adoptInjectedAccount } from './injectedAccount';
@@ -32,7 +33,9 @@ export function DevApp(): ReactNode {
   return (
     <View style={styles.page}>
       <View style={styles.phone}>
-        <AppRoot gateways={gateways} />
+        <LayoutDirectionRoot>
+          <AppRoot gateways={gateways} />
+        </LayoutDirectionRoot>
         <TestLogins gateways={gateways} />
         <SystemOverlays />
       </View>

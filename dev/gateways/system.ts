@@ -1,6 +1,8 @@
 import type { SystemGateway } from '@/gateways/system';
 import { showToast } from '@/hooks/toast';
 
+import { setLayoutDirection } from './layoutDirection';
+
 export const browserSystem: SystemGateway = {
   createId: () => crypto.randomUUID(),
   openUrl: async (url) => void open(url, '_blank', 'noopener'),
@@ -10,5 +12,6 @@ export const browserSystem: SystemGateway = {
       label: 'Copy',
       onPress: () => navigator.clipboard.writeText(text),
     }),
+  setLayoutDirection,
   playSuccessHaptic: () => undefined,
 };

@@ -18,7 +18,10 @@ export function useStartup(): boolean {
   useEffect(() => {
     async function restoreState(): Promise<void> {
       await useSettingsStore.persist.rehydrate();
-      await activateLanguage(useSettingsStore.getState().language);
+      await activateLanguage(
+        useSettingsStore.getState().language,
+        gateways.system.setLayoutDirection,
+      );
       await restoreSession(gateways);
       setIsRestored(true);
     }

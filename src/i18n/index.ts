@@ -13,6 +13,7 @@ declare module 'i18next' {
 
 interface LanguageDefinition {
   nativeName: string;
+  isRightToLeft?: boolean;
   loadTranslations(): Promise<{ default: object }>;
 }
 
@@ -30,6 +31,10 @@ void i18n
 
 export function getLanguage(locale: string): Language {
   return findLanguage(locale) ?? 'en';
+}
+
+export function isRightToLeft(): boolean {
+  return LANGUAGES[getLanguage(i18n.language)].isRightToLeft === true;
 }
 
 /** Activates `language`, or if null the first supported one of `deviceLocales`, with its region. */

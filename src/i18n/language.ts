@@ -5,12 +5,16 @@ import { getLocales } from 'expo-localization';
 
 import type { Language } from '@/domain/apiTypes';
 
-import { activateLocale } from '.';
+import { activateLocale, isRightToLeft } from '.';
 
-/** Activates `language` on the phone. Null follows the device. */
-export function activateLanguage(language: Language | null): Promise<void> {
-  return activateLocale(
+/** Activates `language` and its layout direction on the phone. Null follows the device. */
+export async function activateLanguage(
+  language: Language | null,
+  setLayoutDirection: (isRightToLeft: boolean) => Promise<void>,
+): Promise<void> {
+  await activateLocale(
     language,
     getLocales().map((locale) => locale.languageTag),
   );
+  await setLayoutDirection(isRightToLeft());
 }

@@ -1,9 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 
 import { type ColorName, type Hue, RADII } from '@/theme/tokens';
 import { useColor, useTheme } from '@/theme/useTheme';
+
+const DIRECTIONAL_ICON_PATTERN = /^(arrow|chevron)-(back|forward|undo)|^log-out/;
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,7 +16,16 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactNode {
-  return <Ionicons name={name} size={size} color={useColor(color)} aria-hidden />;
+  const isMirrored = I18nManager.isRTL && DIRECTIONAL_ICON_PATTERN.test(name);
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={useColor(color)}
+      style={isMirrored && { transform: [{ scaleX: -1 }] }}
+      aria-hidden
+    />
+  );
 }
 
 /** An icon on a tint of its own hue. */

@@ -38,7 +38,8 @@ export function Text({
     ...metrics,
     fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
     color: useColor(color),
-    textAlign: align,
+    // React Native mirrors 'left' in a right-to-left layout, whatever the script of the text.
+    textAlign: align ?? 'left',
     fontVariant: isNumeric ? ['tabular-nums'] : undefined,
     ...(fill ? { flex: 1 } : { flexShrink: 1 }),
   };

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { type ReactNode, type Ref, useState } from 'react';
 import {
+  I18nManager,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   View,
@@ -50,7 +51,12 @@ export function TextInput({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={2}
         {...props}
-        style={[styles.input, isOnHeader && styles.headerText, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          I18nManager.isRTL && styles.rightAligned,
+          isOnHeader && styles.headerText,
+          props.multiline && styles.multiline,
+        ]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -97,6 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  rightAligned: { textAlign: 'right' },
   headerText: { color: colors.onHeader },
   multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 }));

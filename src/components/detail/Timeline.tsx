@@ -13,6 +13,8 @@ import { createStyles } from '@/theme/useTheme';
 
 import { Card, Column, Dot, Row, Text } from '../common';
 
+const MAX_EMAIL_LINES = 6;
+
 type TimelineEntry = Activity & { contactName?: string };
 
 interface TimelineProps {
@@ -56,7 +58,14 @@ export function Timeline({ activities, showsAuthor = true }: TimelineProps): Rea
               <Text variant="secondary" color="textSecondary">
                 {getDetailLine(activity)}
               </Text>
-              {activity.meta.note ? <Text style={styles.note}>{activity.meta.note}</Text> : null}
+              {activity.meta.note ? (
+                <Text
+                  style={styles.note}
+                  numberOfLines={activity.type === 'email' ? MAX_EMAIL_LINES : undefined}
+                >
+                  {activity.meta.note}
+                </Text>
+              ) : null}
             </Column>
           </Row>
         );

@@ -6,7 +6,6 @@ import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { getLanguage, LANGUAGE_CODES, LANGUAGES } from '@/i18n';
 import { activateLanguage } from '@/i18n/language';
-import { updateProfile } from '@/services/profile';
 import { useSettingsStore } from '@/stores/settings';
 
 import { ListRow, OptionSheet } from '../common';
@@ -16,9 +15,9 @@ export function LanguageRow(): ReactNode {
   const sheet = useDisclosure();
   const selectedLanguage = useSettingsStore((state) => state.language);
   const changeLanguage = useAction(async (session, language: Language | null) => {
-    useSettingsStore.setState({ language });
-    await activateLanguage(language);
-    await updateProfile(session, { locale: getLanguage(i18n.language) });
+    // The persisted store returns its write, which must finish before a possible restart.
+    await useSettingsStore.setState({ language });
+    await activateLanguage(language, session.gateways.system.setLayoutDirection);
   });
   return (
     <>

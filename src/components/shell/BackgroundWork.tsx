@@ -1,6 +1,7 @@
 import { useAddressBookSync } from '@/hooks/useAddressBookSync';
 import { useInvoiceDelivery } from '@/hooks/useInvoiceDelivery';
 import { useMediaUploads } from '@/hooks/useMediaUploads';
+import { useProfileLanguage } from '@/hooks/useProfileLanguage';
 import { usePushMessages } from '@/hooks/usePushMessages';
 import { useTaskReminders } from '@/hooks/useTaskReminders';
 
@@ -11,5 +12,6 @@ export function BackgroundWork(): null {
   useTaskReminders();
   useAddressBookSync();
   usePushMessages();
+  useProfileLanguage();
   return null;
 }
