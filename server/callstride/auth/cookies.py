@@ -24,7 +24,7 @@ def set_session_cookies(response: Response, token: str) -> None:
             max_age=TOKEN_LIFETIME,
             httponly=name == SESSION_COOKIE,
             samesite="Strict",
-            secure=get_settings().public_url.startswith("https://"),
+            secure=get_settings().uses_https,
         )
 
 

@@ -1,4 +1,3 @@
-from hashlib import sha256
 from http import HTTPStatus
 
 from apiflask import APIBlueprint
@@ -12,15 +11,13 @@ from callstride.auth.service import authenticate_member
 from callstride.auth.tokens import issue_token
 from callstride.core.config import get_settings
 from callstride.core.database import db
-from callstride.core.rate_limits import limiter
+from callstride.core.rate_limits import hash_limit_key, limiter
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 
 
 def _get_email_key() -> str:
-    # Hashed, because Flask-Limiter logs the key of an exceeded limit.
-    email = CodeRequest.model_validate(request.get_json(force=True)).email
-    return sha256(email.encode()).hexdigest()
+    return hash_limit_key(CodeRequest.model_validate(request.get_json(force=True)).email)
 
 
 def _get_address_limit() -> str:

@@ -37,6 +37,8 @@ def send_dashboard_file(path: str) -> Response:
         return send_from_directory(directory, path, max_age=ASSET_MAX_AGE_SECONDS)
     response = send_from_directory(directory, "index.html")
     response.headers["Content-Security-Policy"] = _build_content_security_policy()
+    # Google checks the Referer against the restrictions of the Maps key.
+    response.headers["Referrer-Policy"] = "strict-origin"
     return response
 
 

@@ -13,3 +13,8 @@ class CoreSettings(BaseSettings):
     cors_origins: list[str] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     sign_in_limit_per_address: str = "300 per hour"
+    request_limit_per_member: str = "3000 per minute"
+
+    @property
+    def uses_https(self) -> bool:
+        return self.public_url.startswith("https://")
