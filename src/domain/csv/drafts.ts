@@ -94,6 +94,7 @@ function buildDraft(row: string[], layout: TableLayout, country: CountryCode): C
   const emails = getFieldValues(row, columns, 'email').flatMap(splitEmailCell);
   const email = emails.find(isEmailAddress) ?? null;
   const [stage] = getFieldValues(row, columns, 'stage').map(parseStageCell);
+  const { address, city } = readAddress(row, addressGroups);
   const name = readName(row, columns);
   // An export gives a contact without a name its number as the display name.
   const isNamedByNumber = phoneInputs.includes(getFullName(name));
@@ -106,9 +107,11 @@ function buildDraft(row: string[], layout: TableLayout, country: CountryCode): C
     ...emails.filter((other) => other.toLowerCase() !== email?.toLowerCase()),
   ];
   return {
-    ...(isNamedByNumber ? { firstName: '', lastName: '' } : name),
-    ...readAddress(row, addressGroups),
-    ...(stage && { stage }),
+    firstName: isNamedByNumber ? '' : name.firstName,
+    lastName: isNamedByNumber ? '' : name.lastName,
+    address,
+    city,
+    stage,
     phones: buildStoredPhones(phoneInputs, country),
     email,
     company: getFieldValues(row, columns, 'company')[0] ?? null,
