@@ -1,32 +1,25 @@
-"""The public HTML pages, in the language of the visitor's browser."""
+"""The public pay page, in the language of the visitor's browser."""
 
 import re
 from functools import partial
 from http import HTTPStatus
-from typing import cast, get_args
 
 import sqlalchemy as sa
 from babel import Locale
 from babel.dates import format_date
 from babel.numbers import format_decimal
-from flask import Response, make_response, render_template, request
+from flask import Response, render_template, request
 
 from callstride.card_payments.checkouts import find_open_checkout, get_chargeable_minor
 from callstride.core.database import db
 from callstride.core.money import format_money
-from callstride.core.translations import Language, load_translations
+from callstride.core.pages import PAGE_HEADERS, get_browser_language
+from callstride.core.translations import load_translations
 from callstride.invoices.models import Invoice
 from callstride.invoices.totals import calculate_line_amount
 from callstride.organizations.models import Organization
 
 PAY_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
-PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
-    "X-Frame-Options": "DENY",
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex",
-}
 
 
 def find_invoice_by_token(token: str) -> Invoice | None:
@@ -36,12 +29,14 @@ def find_invoice_by_token(token: str) -> Invoice | None:
 
 
 def render_pay_page(invoice: Invoice, error_code: str | None = None) -> Response:
-    language = _get_language()
+    language = get_browser_language()
     organization = db.session.get_one(Organization, invoice.org_id)
     checkout = find_open_checkout(invoice.id)
-    return _render_page(
+    page = render_template(
         "card_payments/pay.html",
-        HTTPStatus.OK,
+        language=language,
+        direction=Locale.parse(language).text_direction,
+        text=load_translations("card_payments", language),
         invoice=invoice,
         organization=organization,
         error_code=error_code,
@@ -53,23 +48,4 @@ def render_pay_page(invoice: Invoice, error_code: str | None = None) -> Response
         format_date=partial(format_date, locale=language),
         format_decimal=partial(format_decimal, locale=language),
     )
-
-
-def render_message_page(message_name: str, status: HTTPStatus) -> Response:
-    return _render_page("card_payments/message.html", status, message_name=message_name)
-
-
-def _get_language() -> Language:
-    return cast(Language, request.accept_languages.best_match(get_args(Language), "en"))
-
-
-def _render_page(template_name: str, status: HTTPStatus, **context: object) -> Response:
-    language = _get_language()
-    page = render_template(
-        template_name,
-        language=language,
-        direction=Locale.parse(language).text_direction,
-        text=load_translations("card_payments", language),
-        **context,
-    )
-    return make_response(page, status, PAGE_HEADERS)
+    return Response(page, HTTPStatus.OK, PAGE_HEADERS)

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from apiflask import APIBlueprint, FileSchema
+from apiflask import APIBlueprint
 from flask import redirect, request
 from werkzeug import Response
 
@@ -14,7 +14,6 @@ from callstride.card_payments.checkouts import open_checkout
 from callstride.card_payments.gateway import ProcessorError
 from callstride.card_payments.pages import (
     find_invoice_by_token,
-    render_message_page,
     render_pay_page,
 )
 from callstride.card_payments.schemas import (
@@ -24,6 +23,7 @@ from callstride.card_payments.schemas import (
 )
 from callstride.card_payments.webhooks import handle_webhook
 from callstride.core.database import db
+from callstride.core.pages import PAGE_RESPONSES, render_message_page
 from callstride.core.rate_limits import limiter
 
 blueprint = APIBlueprint("card_payments", __name__, template_folder="templates")
@@ -53,10 +53,10 @@ def post_onboarding_link() -> ProcessorOnboardingLink:
 
 
 @blueprint.get("/card-payments/return")
-@blueprint.output(FileSchema(), content_type="text/html")
+@blueprint.doc(responses=PAGE_RESPONSES)
 def get_return_page() -> Response:
     """Public by design: a static page that ends the processor's onboarding."""
-    return render_message_page("return", HTTPStatus.OK)
+    return render_message_page("card_payments", "return")
 
 
 @blueprint.post("/webhooks/card-payments")
@@ -67,24 +67,23 @@ def post_webhook() -> None:
 
 
 @blueprint.get("/pay/<token>")
-@blueprint.output(FileSchema(), content_type="text/html")
+@blueprint.doc(responses=PAGE_RESPONSES)
 def get_pay_page(token: str) -> Response:
     """Public by design. It creates nothing, because mail scanners open links."""
     invoice = find_invoice_by_token(token)
     if invoice is None:
-        return render_message_page("not_found", HTTPStatus.NOT_FOUND)
+        return render_message_page("card_payments", "not_found", status=HTTPStatus.NOT_FOUND)
     return render_pay_page(invoice)
 
 
 @blueprint.post("/pay/<token>")
 @limiter.limit("20 per minute", key_func=lambda: request.path)
-@blueprint.output(FileSchema(), content_type="text/html")
-@blueprint.doc(responses={303: "Redirects to a checkout for the current balance"})
+@blueprint.doc(responses=PAGE_RESPONSES | {303: "Redirects to a checkout for the current balance"})
 def post_pay_page(token: str) -> Response:
     """Public by design: the random token is the authorization."""
     invoice = find_invoice_by_token(token)
     if invoice is None:
-        return render_message_page("not_found", HTTPStatus.NOT_FOUND)
+        return render_message_page("card_payments", "not_found", status=HTTPStatus.NOT_FOUND)
     try:
         return redirect(open_checkout(invoice) or request.path, HTTPStatus.SEE_OTHER)
     except ProcessorError as error:
