@@ -121,5 +121,6 @@ export const paymentEntity = defineEntity({
 export const invoiceEmailEntity = defineEntity({
   entityName: 'invoiceEmail',
   table: invoiceEmails,
+  sendsMail: true,
   authorColumn: 'createdBy',
 });
