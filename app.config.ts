@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { permissionPrompts } from './src/i18n/locales/en/core.json';
+import { permissionPrompts } from './src/i18n/locales/en.json';
 
 const APPLICATION_ID = 'com.callstride.app';
 const BRAND_BACKGROUND = '#0B1E3D';

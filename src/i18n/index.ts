@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/apiTypes';
 
-import type english from './locales/en';
+import type english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,8 +18,8 @@ interface LanguageDefinition {
 }
 
 export const LANGUAGES: Record<Language, LanguageDefinition> = {
-  en: { nativeName: 'English', loadTranslations: () => import('./locales/en') },
-  es: { nativeName: 'Español', loadTranslations: () => import('./locales/es') },
+  en: { nativeName: 'English', loadTranslations: () => import('./locales/en.json') },
+  es: { nativeName: 'Español', loadTranslations: () => import('./locales/es.json') },
 };
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];

@@ -1,4 +1,4 @@
-import translations from '../../i18n/locales/en/core.json';
+import translations from '../../i18n/locales/en.json';
 import { buildActivitySlices, buildOutcomeSlices, sumCounts } from '../reports';
 
 const EMPTY_REPORT = { outcomeCounts: {}, activityCounts: {}, reps: [] };
