@@ -7,6 +7,7 @@ from kombu.exceptions import OperationalError
 
 from callstride.core.database import run_after_commit
 from callstride.core.features import import_feature_modules
+from callstride.core.redaction import redact_exception
 from callstride.core.redis_options import REDIS_TIMEOUTS
 from callstride.settings import Settings
 
@@ -17,7 +18,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
-                return self.run(*args, **kwargs)
+                try:
+                    return self.run(*args, **kwargs)
+                except Exception as error:
+                    raise redact_exception(error) from None
 
     celery: Celery = Celery(app.name, task_cls=AppContextTask, broker=settings.redis_url)
     celery.conf.update(
