@@ -1,10 +1,36 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { permissionPrompts } from './src/i18n/locales/en.json';
 
 const APPLICATION_ID = 'com.callstride.app';
 const BRAND_BACKGROUND = '#0B1E3D';
 const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+const localesDirectory = join(__dirname, 'src/i18n/locales');
+
+function buildIosStrings(fileName: string): Record<string, string> {
+  const prompts: typeof permissionPrompts = JSON.parse(
+    readFileSync(join(localesDirectory, fileName), 'utf8'),
+  ).permissionPrompts;
+  return {
+    NSCameraUsageDescription: prompts.camera,
+    NSContactsUsageDescription: prompts.contacts,
+    NSLocationWhenInUseUsageDescription: prompts.location,
+    NSMicrophoneUsageDescription: prompts.microphone,
+    NSPhotoLibraryUsageDescription: prompts.photos,
+  };
+}
+
+// iOS names Simplified Chinese zh-Hans.
+const locales = Object.fromEntries(
+  readdirSync(localesDirectory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => [
+      basename(fileName, '.json').replace('zh', 'zh-Hans'),
+      { ios: buildIosStrings(fileName) },
+    ]),
+);
 
 const config: ExpoConfig = {
   name: 'Callstride',
@@ -28,10 +54,12 @@ const config: ExpoConfig = {
     termsUrl: process.env.TERMS_URL,
     privacyUrl: process.env.PRIVACY_URL,
   },
+  locales,
   plugins: [
     'expo-router',
     'expo-sqlite',
-    'expo-localization',
+    // The supportsRTL option would undo the direction that the app sets for a chosen language.
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     'expo-iap',
     'expo-image',
     ['expo-notifications', { icon: './assets/logo.png', color: BRAND_BACKGROUND }],

@@ -20,6 +20,18 @@ interface LanguageDefinition {
 export const LANGUAGES: Record<Language, LanguageDefinition> = {
   en: { nativeName: 'English', loadTranslations: () => import('./locales/en.json') },
   es: { nativeName: 'Español', loadTranslations: () => import('./locales/es.json') },
+  fr: { nativeName: 'Français', loadTranslations: () => import('./locales/fr.json') },
+  de: { nativeName: 'Deutsch', loadTranslations: () => import('./locales/de.json') },
+  pt: { nativeName: 'Português', loadTranslations: () => import('./locales/pt.json') },
+  it: { nativeName: 'Italiano', loadTranslations: () => import('./locales/it.json') },
+  hi: { nativeName: 'हिन्दी', loadTranslations: () => import('./locales/hi.json') },
+  zh: { nativeName: '简体中文', loadTranslations: () => import('./locales/zh.json') },
+  ja: { nativeName: '日本語', loadTranslations: () => import('./locales/ja.json') },
+  ar: {
+    nativeName: 'العربية',
+    isRightToLeft: true,
+    loadTranslations: () => import('./locales/ar.json'),
+  },
 };
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];

@@ -5,7 +5,7 @@ from functools import cache
 from importlib.resources import files
 from typing import Literal, cast
 
-Language = Literal["en", "es"]
+Language = Literal["en", "es", "fr", "de", "pt", "it", "hi", "zh", "ja", "ar"]
 
 
 @cache
