@@ -11,14 +11,26 @@ const TRANSFORMED_PACKAGES = [
   '@hookform',
 ];
 
-function createProject(platform, testMatch) {
+const SHARED_OPTIONS = {
+  roots: ['<rootDir>/src'],
+  setupFiles: ['<rootDir>/dev/testing/hermes.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+};
+
+function createPhoneProject(platform, testMatch) {
   return {
+    ...SHARED_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src'],
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+    // The fakes load their UI on first use, so a service test never loads the design system.
+    transform: {
+      '/dev/gateways/.+\\.tsx?$': [
+        'babel-jest',
+        { presets: [['babel-preset-expo', { lazyImports: true }]] },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }
@@ -28,8 +40,11 @@ module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    createProject('ios', ['**/__tests__/*.test.ts?(x)']),
+    { ...SHARED_OPTIONS, displayName: 'domain', testMatch: ['**/src/domain/**/*.test.ts'] },
+    createPhoneProject('ios', ['**/__tests__/*.test.ts?(x)', '!**/src/domain/**']),
     // Only the device gateways branch on the platform. The shell tests cover start-up on both.
-    createProject('android', ['**/{gateways/device,components/shell}/__tests__/*.test.ts?(x)']),
+    createPhoneProject('android', [
+      '**/{gateways/device,components/shell}/__tests__/*.test.ts?(x)',
+    ]),
   ],
 };

@@ -3,22 +3,6 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
-// Hermes lacks these, so any use must fail a test.
-for (const name of [
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'ListFormat',
-  'DisplayNames',
-  'Locale',
-]) {
-  delete Intl[name];
-}
-delete Intl.NumberFormat.prototype.formatToParts;
-delete Array.prototype.toSorted;
-delete Array.fromAsync;
-delete Object.groupBy;
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
