@@ -96,7 +96,7 @@ function isFax(phone: ExistingPhone): boolean {
   return /fax/i.test(phone.label ?? '');
 }
 
-// A list in a patch deletes the items that it omits. An item with only an id stays unchanged.
+// A list in a patch deletes the items that it omits, and Android rejects an item with only an id.
 async function buildPhonesPatch(
   contact: Contact,
   numbers: string[],
@@ -104,10 +104,10 @@ async function buildPhonesPatch(
   const existingPhones = await contact.getPhones();
   const editedPhones = existingPhones.filter((phone) => !isFax(phone)).slice(0, numbers.length);
   return [
-    ...existingPhones.map((phone) => {
-      const number = numbers[editedPhones.indexOf(phone)];
-      return number ? { id: phone.id, number } : { id: phone.id };
-    }),
+    ...existingPhones.map((phone) => ({
+      id: phone.id,
+      number: numbers[editedPhones.indexOf(phone)] || phone.number,
+    })),
     ...numbers.slice(editedPhones.length).map((number) => ({ label: WORK_LABEL, number })),
   ];
 }
@@ -119,6 +119,6 @@ async function buildEmailsPatch(
   const [firstEmail, ...otherEmails] = await contact.getEmails();
   return [
     firstEmail ? { id: firstEmail.id, address } : { label: WORK_LABEL, address },
-    ...otherEmails.map(({ id }) => ({ id })),
+    ...otherEmails.map((email) => ({ id: email.id, address: email.address })),
   ];
 }

@@ -1,27 +1,47 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps, DateTimePickerView } from '../dateTimePicker';
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
+const INLINE_DISPLAYS = { date: 'inline', time: 'spinner' } as const;
 
-function DeviceDateTimePicker(props: DateTimePickerProps): ReactNode {
+function InlinePicker(props: DateTimePickerProps): ReactNode {
   return (
     <NativeDateTimePicker
       mode={props.mode}
       value={props.value}
-      display={Platform.OS === 'ios' ? IOS_DISPLAYS[props.mode] : 'default'}
+      display={INLINE_DISPLAYS[props.mode]}
       locale={props.locale}
       themeVariant={props.colorScheme}
       accessibilityLabel={props.label}
       onValueChange={(_event, value) => props.onChange(value)}
-      onDismiss={props.onDismiss}
     />
   );
 }
 
-export const deviceDateTimePicker: DateTimePickerView = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Component: DeviceDateTimePicker,
-};
+// The library's Android component resets the dialog's selection whenever a callback prop changes.
+function DialogPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps): null {
+  const handleChange = useEffectEvent(onChange);
+  const handleDismiss = useEffectEvent(onDismiss);
+  const valueMs = value.getTime();
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(valueMs),
+      onValueChange: (_event, selectedValue) => handleChange(selectedValue),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, valueMs]);
+
+  return null;
+}
+
+export const deviceDateTimePicker: DateTimePickerView =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Component: DialogPicker }
+    : { presentation: 'inline', Component: InlinePicker };

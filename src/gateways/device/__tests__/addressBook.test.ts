@@ -67,7 +67,7 @@ test('a number update lists every existing number, so that none is deleted', asy
 
   expect(mockContact.patch).toHaveBeenLastCalledWith({
     phones: [
-      { id: 'fax' },
+      { id: 'fax', number: '5125550199' },
       { id: 'mobile', number: '+15125550143' },
       { label: 'work', number: '+14155550111' },
     ],
@@ -75,11 +75,17 @@ test('a number update lists every existing number, so that none is deleted', asy
 });
 
 test('an email update retains the other emails', async () => {
-  mockContact.getEmails.mockResolvedValue([{ id: 'first' }, { id: 'second' }]);
+  mockContact.getEmails.mockResolvedValue([
+    { id: 'first' },
+    { id: 'second', address: 'maya@home.example' },
+  ]);
 
   await deviceAddressBook.updateEntry('7', { email: 'maya@roofing.example' });
 
   expect(mockContact.patch).toHaveBeenLastCalledWith({
-    emails: [{ id: 'first', address: 'maya@roofing.example' }, { id: 'second' }],
+    emails: [
+      { id: 'first', address: 'maya@roofing.example' },
+      { id: 'second', address: 'maya@home.example' },
+    ],
   });
 });
