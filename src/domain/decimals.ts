@@ -1,21 +1,13 @@
 // Converts between typed text and scaled integers: with 2 digits, "12.5" is 1250.
+import { convertToAsciiDigits } from './digits';
 
 export type DecimalSeparator = '.' | ',';
 
-// Arabic-Indic, Persian, Devanagari and full-width digits.
-const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0xff10];
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const GROUP_SIZE = 3;
 
 export function getDecimalSeparator(locale: string): DecimalSeparator {
   return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
-}
-
-function convertToAscii(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = DIGIT_ZEROS.find((candidate) => code >= candidate && code <= candidate + 9);
-  if (zero) return String(code - zero);
-  return character === ARABIC_DECIMAL_SEPARATOR ? '.' : character;
 }
 
 /**
@@ -31,7 +23,7 @@ export function parseDecimal(
   const groupedPattern = new RegExp(
     `^[1-9]\\d{0,2}([${groupSeparator}]\\d{3})+([${separator}]\\d*)?$`,
   );
-  let number = [...text.trim()].map(convertToAscii).join('');
+  let number = convertToAsciiDigits(text.trim()).replace(ARABIC_DECIMAL_SEPARATOR, '.');
   if (groupedPattern.test(number)) {
     // "1,250" could be 1250 or 1.25 in a field that allows three decimals.
     if (digits >= GROUP_SIZE && !number.includes(separator)) return null;

@@ -1,5 +1,7 @@
 import { type CountryCode, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
 
+import { convertToAsciiDigits } from './digits';
+
 export type { CountryCode };
 
 const E164_PATTERN = /^\+[1-9]\d{5,14}$/;
@@ -20,11 +22,9 @@ const TEXT_REPLACEMENTS: [RegExp, string][] = [
   [/\b(?:poste|ramal)\b/i, 'ext'],
   [/\/ ?x.*/, ''],
 ];
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 function parsePossibleNumber(input: string, country: CountryCode): PhoneNumber | null {
-  let text = input.normalize('NFKC').trim();
-  text = text.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+  let text = convertToAsciiDigits(input.normalize('NFKC').trim());
   for (const [pattern, replacement] of TEXT_REPLACEMENTS) text = text.replace(pattern, replacement);
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return null;
   const phoneNumber = parsePhoneNumberFromString(text, country);

@@ -1,3 +1,5 @@
+import { convertToAsciiDigits } from './digits';
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const PHONE_QUERY_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 
@@ -8,9 +10,10 @@ export function normalizeSearchText(text: string): string {
 /** Splits `query` into terms that must all occur in a record's normalized text. */
 export function parseSearchTerms(query: string): string[] {
   const normalizedQuery = normalizeSearchText(query);
-  if (PHONE_QUERY_PATTERN.test(normalizedQuery)) {
+  const phoneQuery = convertToAsciiDigits(normalizedQuery);
+  if (PHONE_QUERY_PATTERN.test(phoneQuery)) {
     // Leading zeros of a longer number are a dialing prefix, which E.164 omits.
-    return [normalizedQuery.replace(/\D/g, '').replace(/^0+(?=\d{4})/, '')];
+    return [phoneQuery.replace(/\D/g, '').replace(/^0+(?=\d{4})/, '')];
   }
   return normalizedQuery.split(/\s+/).filter(Boolean);
 }
