@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import * as z from 'zod/mini';
+
+import { convertToTimeZone } from './timeZones';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -13,7 +14,7 @@ const DEFAULT_HOURS: CallingHours = { callingStartMinute: 8 * 60, callingEndMinu
 const ALL_HOURS: CallingHours = { callingStartMinute: 0, callingEndMinute: MINUTES_PER_DAY };
 
 export function getMinuteOfDay(time: Date, timeZone?: string): number {
-  const localTime = timeZone ? new TZDate(time, timeZone) : time;
+  const localTime = timeZone ? convertToTimeZone(time, timeZone) : time;
   return localTime.getHours() * 60 + localTime.getMinutes();
 }
 

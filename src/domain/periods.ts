@@ -1,6 +1,7 @@
-import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
+
+import { convertToTimeZone } from './timeZones';
 
 /** An inclusive range of `YYYY-MM-DD` calendar dates in the organization's time zone. */
 export interface Period {
@@ -22,7 +23,7 @@ export function formatCalendarDate(date: Date): string {
 
 export function resolvePeriod(selection: PeriodSelection, timeZone: string, now: Date): Period {
   if (typeof selection !== 'string') return selection;
-  const today = new TZDate(now, timeZone);
+  const today = convertToTimeZone(now, timeZone);
   return {
     startDate: formatCalendarDate(subDays(today, PRESET_DAY_COUNTS[selection] - 1)),
     endDate: formatCalendarDate(today),

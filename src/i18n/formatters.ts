@@ -7,6 +7,7 @@ import { type ContactIdentity, getDisplayName } from '@/domain/contacts';
 import { TAX_RATE_DIGITS } from '@/domain/invoices';
 import { convertToMajorUnits, getCurrencyDigits } from '@/domain/money';
 import { type CountryCode, formatPhoneNumber } from '@/domain/phoneNumbers';
+import { resolveTimeZone } from '@/domain/timeZones';
 
 /** A Date, an ISO timestamp, or a `YYYY-MM-DD` calendar date. */
 type DateInput = Date | string;
@@ -87,7 +88,11 @@ export function createFormatters(
   }
 
   function formatTime(date: DateInput, timeZone?: string): string {
-    return formatDateParts(locale, date, { hour: 'numeric', minute: '2-digit', timeZone });
+    return formatDateParts(locale, date, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone: timeZone && resolveTimeZone(timeZone),
+    });
   }
 
   function formatRelativeDay(date: DateInput): string {

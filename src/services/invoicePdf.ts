@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-
 import type { Organization, Payment } from '@/db/schema';
 import { AppError } from '@/domain/errors';
 import type { InvoiceDetails } from '@/domain/invoiceForm';
@@ -12,6 +10,7 @@ import {
   type InvoiceState,
 } from '@/domain/invoices';
 import { formatCalendarDate } from '@/domain/periods';
+import { convertToTimeZone } from '@/domain/timeZones';
 import type { LocalFile } from '@/gateways/files';
 import { i18n } from '@/i18n';
 import { createFormatters } from '@/i18n/formatters';
@@ -61,7 +60,7 @@ function buildDocument(
   const formatters = createFormatters(t, language, organization.country, organization.currency);
   const { formatMoney, formatNumber, formatDateWithYear } = formatters;
   const formatDay = (timestamp: string): string =>
-    formatDateWithYear(formatCalendarDate(new TZDate(timestamp, organization.timeZone)));
+    formatDateWithYear(formatCalendarDate(convertToTimeZone(timestamp, organization.timeZone)));
   const status = deriveInvoiceStatus(invoice);
   const balanceMinor = getBalanceMinor(invoice);
   const balance = {

@@ -7,6 +7,7 @@ import type { Db } from '@/db/database';
 import { contacts, organizations } from '@/db/schema';
 import { buildMatchKey, buildTagKey, removeSpellingVariants } from '@/domain/contacts';
 import { type ListCriteria, NOT_CALLED } from '@/domain/lists';
+import { resolveTimeZone } from '@/domain/timeZones';
 
 /** Builds a condition on `contacts`. It reads only the columns of the `contactsByCriteria` index. */
 export async function buildCriteriaFilter(db: Db, criteria: ListCriteria): Promise<SQL> {
@@ -57,6 +58,7 @@ function matchCriterion(column: SQLWrapper, values: string[]): SQL | undefined {
 /** Returns the end of `calendarDate` in the organization's time zone, so all phones agree. */
 async function getNextMidnight(db: Db, calendarDate: string): Promise<string> {
   const [organization] = await db.select({ timeZone: organizations.timeZone }).from(organizations);
-  const midnight = parseISO(calendarDate, { in: tz(organization?.timeZone ?? 'UTC') });
+  const timeZone = resolveTimeZone(organization?.timeZone ?? 'UTC');
+  const midnight = parseISO(calendarDate, { in: tz(timeZone) });
   return new Date(addDays(midnight, 1).getTime()).toISOString();
 }
