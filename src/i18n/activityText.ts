@@ -11,6 +11,9 @@ export function getActivityTitle(t: TFunction, activity: OpPayload<'activity'>):
   const stage = type === 'stage_change' && STAGES.find((candidate) => candidate === meta.to);
   const typeTitle = t(`activityTypes.${type}`);
   if (meta.blocked) return t(type === 'call' ? 'timeline.blockedCall' : 'timeline.blockedMessage');
+  if (outcome && meta.outsideCallingHours) {
+    return [t(`outcomes.${outcome}`), t('callingHours.outsideTitle')].join(' · ');
+  }
   if (outcome) return t(`outcomes.${outcome}`);
   if (stage) return t('timeline.movedTo', { stage: t(`stageTabs.${stage}`) });
   return meta.event ? t(`activityEvents.${meta.event}`, { defaultValue: typeTitle }) : typeTitle;
