@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { ApiSchemas } from './apiTypes';
 
 export type BillingOverview = ApiSchemas['BillingOverview'];
@@ -11,11 +13,9 @@ export interface SeatPlan {
   availability: 'available' | 'current' | 'tooSmall';
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Rounds up, so the result is 1 during the last 24 hours. */
 export function countTrialDaysLeft(trialEndsAt: string, nowMs: number): number {
-  return Math.max(0, Math.ceil((Date.parse(trialEndsAt) - nowMs) / DAY_MS));
+  return Math.max(0, Math.ceil((Date.parse(trialEndsAt) - nowMs) / millisecondsInDay));
 }
 
 /** Joins the server's tiers with the store's prices. A tier without a price is omitted. */

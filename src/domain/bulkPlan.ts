@@ -10,7 +10,7 @@ import { isCallable } from './phoneNumbers';
 import { createSegmentCounter, MAX_SMS_SEGMENT_COUNT } from './sms';
 import { isEmailAddress } from './validation';
 
-export const MAX_BULK_CONTACT_COUNT = 10_000;
+export const MAX_CANDIDATE_COUNT = 10_000;
 
 export type ExclusionReason =
   'do_not_call' | 'no_number' | 'no_email' | 'unsubscribed' | 'duplicate' | 'text_too_long';

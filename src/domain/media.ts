@@ -17,7 +17,7 @@ export interface Attachment {
 
 // Limits and formats equal the server's.
 export const MAX_MEDIA_BYTES = 100 * 1024 * 1024;
-export const MAX_URL_LENGTH = 2000;
+const MAX_URL_LENGTH = 2000;
 const IMAGE_MIME_TYPES = ['image/gif', 'image/jpeg', 'image/png', 'image/webp'];
 const MIME_TYPE_PATTERN = /^[\w.+-]{1,127}\/[\w.+-]{1,127}/;
 

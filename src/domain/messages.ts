@@ -18,7 +18,7 @@ export const RECIPIENT_STATUSES = [
 ] as const satisfies RecipientStatus[];
 
 /** A larger file is sent as an expiring link. */
-export const MAX_ATTACHMENT_BYTES: Record<Channel, number> = {
+const MAX_ATTACHMENT_BYTES: Record<Channel, number> = {
   sms: 0,
   mms: 600 * 1024,
   email: 10 * 1024 * 1024,

@@ -1,4 +1,5 @@
 import type { ActivityType, ApiSchemas, Outcome } from './apiTypes';
+import { OUTCOMES } from './contacts';
 
 export type ActivityReport = ApiSchemas['ActivityReport'];
 export type RepFigures = ActivityReport['reps'][number];
@@ -11,16 +12,6 @@ export interface Slice<Key extends string = string> {
   /** The sum of the shares of the preceding slices. */
   offset: number;
 }
-
-const OUTCOME_ORDER: Outcome[] = [
-  'connected',
-  'no_answer',
-  'voicemail',
-  'busy',
-  'callback',
-  'not_interested',
-  'wrong_number',
-];
 
 // There are more activity types than distinguishable hues, so related types share a slice.
 const TYPES_BY_GROUP = {
@@ -41,7 +32,7 @@ export function sumCounts(items: readonly { count: number }[]): number {
 }
 
 export function buildOutcomeSlices({ outcomeCounts }: ActivityReport): Slice<Outcome>[] {
-  return buildSlices(OUTCOME_ORDER.map((key) => ({ key, count: outcomeCounts[key] ?? 0 })));
+  return buildSlices(OUTCOMES.map((key) => ({ key, count: outcomeCounts[key] ?? 0 })));
 }
 
 export function buildActivitySlices(report: ActivityReport): Slice<ActivityGroup>[] {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { translateError } from '@/i18n/messages';
 import { attachInvoicePdf, listPrintableEmails } from '@/services/invoiceEmails';
 import { shareInvoicePdf } from '@/services/invoiceShares';
+import { subscribeToCompletedSyncs } from '@/services/session';
 
 import { showToast } from './toast';
 import { useAction } from './useAction';
@@ -40,8 +41,7 @@ function useEmailPdfRendering(): void {
       }
     }
 
-    return session.syncEngine.statusStore.subscribe((status, previousStatus) => {
-      if (status.completedCycleCount === previousStatus.completedCycleCount) return;
+    return subscribeToCompletedSyncs(session, () => {
       mutex.runExclusive(attachPdfs).catch(reportError);
     });
   }, [session, isReadOnly]);

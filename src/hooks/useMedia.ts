@@ -11,7 +11,7 @@ import {
   findMediaAsset,
   type MediaAssetWithUpload,
 } from '@/services/mediaQueries';
-import type { Session } from '@/services/session';
+import { type Session, subscribeToCompletedSyncs } from '@/services/session';
 import type { QueueCounts } from '@/services/sync/queue';
 
 import { useGateways } from './useGateways';
@@ -70,9 +70,7 @@ function useFileQuery<Data>(
   // After a sync, the phone is online and the sender may have finished the upload.
   useEffect(() => {
     if (!isError) return;
-    return session.syncEngine.statusStore.subscribe((status, previousStatus) => {
-      if (status.completedCycleCount > previousStatus.completedCycleCount) void refetch();
-    });
+    return subscribeToCompletedSyncs(session, () => void refetch());
   }, [session, isError, refetch]);
   return query;
 }

@@ -55,7 +55,7 @@ export async function addContactDrafts(
 }
 
 /** Returns a superset of the contacts that duplicate one of `candidates`, oldest first. */
-export function listDuplicateCandidates(
+function listDuplicateCandidates(
   db: Db,
   candidates: readonly DuplicateCandidate[],
 ): Promise<Contact[]> {

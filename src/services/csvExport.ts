@@ -1,14 +1,12 @@
-import { formatISO } from 'date-fns/formatISO';
-
 import type { Db } from '@/db/database';
 import { contacts } from '@/db/schema';
 import { buildCsvFileName, formatContactsCsv } from '@/domain/csv/export';
+import { formatCalendarDate } from '@/domain/periods';
 
 import { buildContactFilter, type ContactFilter } from './contactQueries';
-import { shareCsvFile } from './csvFiles';
+import { logExport, shareCsvFile } from './csvFiles';
 import { IS_CONTACT_BLOCKED, requireCompleteDncList } from './dnc';
 import type { Session } from './session';
-import { commitAction } from './sync/action';
 
 export interface ExportScope {
   /** Names the file and the activity. */
@@ -21,13 +19,8 @@ export async function exportContacts(
   { label, filter }: ExportScope,
 ): Promise<void> {
   const text = await buildContactsCsv(session.database.db, filter);
-  // The share sheet reports no result, so the activity is logged before the data can leave.
-  await commitAction(
-    session,
-    (action) => action.logActivity({ type: 'export', meta: { event: 'csvExported', label } }),
-    { isAllowedWhenReadOnly: true },
-  );
-  const date = formatISO(new Date(), { representation: 'date' });
+  await logExport(session, { event: 'csvExported', label });
+  const date = formatCalendarDate(new Date());
   await shareCsvFile(session.gateways.files, buildCsvFileName(label, date), text);
 }
 

@@ -1,6 +1,10 @@
+import type { ActivityMeta } from '@/domain/apiTypes';
 import { validateCsvBytes, validateCsvSize } from '@/domain/csv/file';
 import { CSV_MIME_TYPE, CSV_PICKER_MIME_TYPES } from '@/domain/csv/rows';
 import type { FileGateway, LocalFile } from '@/gateways/files';
+
+import type { ServiceContext } from './context';
+import { commitAction } from './sync/action';
 
 export interface CsvFile extends LocalFile {
   bytes: Uint8Array;
@@ -22,4 +26,11 @@ export async function shareCsvFile(
   text: string,
 ): Promise<void> {
   await files.shareFile(await files.writeTextFile(fileName, CSV_MIME_TYPE, text));
+}
+
+/** Call this before sharing the file, because the share sheet reports no result. */
+export function logExport(context: ServiceContext, meta: ActivityMeta): Promise<string> {
+  return commitAction(context, (action) => action.logActivity({ type: 'export', meta }), {
+    isAllowedWhenReadOnly: true,
+  });
 }

@@ -1,13 +1,12 @@
-import { format } from 'date-fns/format';
-
 import { dncEntries } from '@/db/schema';
 import { formatCsv } from '@/domain/csv/rows';
 import { normalizeNumberCells, type NumberCell, validateNumberCount } from '@/domain/dncImport';
+import { formatCalendarDate } from '@/domain/periods';
 import type { FileGateway } from '@/gateways/files';
 
 import { getAccount } from './account';
 import type { ServiceContext } from './context';
-import { shareCsvFile } from './csvFiles';
+import { logExport, shareCsvFile } from './csvFiles';
 import { addDncEntries, listEntriesByPhone, requireCompleteDncList } from './dnc';
 import { getMemberNames } from './dncList';
 import { commitAction } from './sync/action';
@@ -91,11 +90,8 @@ export async function exportDncList(
   context: ServiceContext & { gateways: { files: FileGateway } },
   headers: string[],
 ): Promise<void> {
-  const fileName = `do-not-call-${format(new Date(), 'yyyy-MM-dd')}.csv`;
-  await shareCsvFile(context.gateways.files, fileName, await buildDncCsv(context, headers));
-  await commitAction(
-    context,
-    (action) => action.logActivity({ type: 'export', meta: { event: 'dncExported' } }),
-    { isAllowedWhenReadOnly: true },
-  );
+  const text = await buildDncCsv(context, headers);
+  await logExport(context, { event: 'dncExported' });
+  const fileName = `do-not-call-${formatCalendarDate(new Date())}.csv`;
+  await shareCsvFile(context.gateways.files, fileName, text);
 }

@@ -7,7 +7,7 @@ import type { ContactIdentity } from '@/domain/contacts';
 import type { NotificationGateway, TaskNotification } from '@/gateways/notifications';
 
 // iOS holds 64 pending notifications.
-export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+const MAX_PENDING_NOTIFICATION_COUNT = 60;
 const ELAPSED_WINDOW_MS = 24 * 60 * 60 * 1000;
 // iOS truncates a trigger to seconds and throws if the remaining interval is not positive.
 const MIN_TRIGGER_DELAY_MS = 1000;

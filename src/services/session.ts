@@ -1,5 +1,3 @@
-import { LocalDatabase } from '@/db/database';
-import { migrateDatabase } from '@/db/migrate';
 import type { ApiSchemas } from '@/domain/apiTypes';
 import { AppError, getErrorCode } from '@/domain/errors';
 import type { Gateways } from '@/gateways';
@@ -8,8 +6,8 @@ import type { Credentials } from '@/gateways/tokenStorage';
 import { findAccount, saveAccount } from './account';
 import { createApiClient } from './api/client';
 import type { ServiceContext } from './context';
+import { openMemberDatabase } from './memberData';
 import { SyncEngine } from './sync/engine';
-import { listUnsentRecords, type UnsentRecord } from './unsentRecords';
 
 export interface Session extends ServiceContext {
   token: string;
@@ -76,6 +74,16 @@ export async function requireSuccessfulSync({ syncEngine }: Session): Promise<vo
   if (errorCode) throw new AppError(errorCode, `Sync failed with errorCode=${errorCode}`);
 }
 
+/** Calls `listener` after each successful sync cycle. Returns the unsubscriber. */
+export function subscribeToCompletedSyncs(
+  { syncEngine }: Session,
+  listener: () => void,
+): () => void {
+  return syncEngine.statusStore.subscribe((status, previousStatus) => {
+    if (status.completedCycleCount > previousStatus.completedCycleCount) listener();
+  });
+}
+
 export async function requestAccountDeletion(
   session: Session,
   organizationName: string | null,
@@ -87,32 +95,6 @@ export async function requestAccountDeletion(
     // The retry of a request that succeeded is refused with this code.
     if (getErrorCode(error) !== 'access_removed') throw error;
   }
-}
-
-/** The database of `memberId` must be closed. */
-export async function readUnsentRecords(
-  gateways: Gateways,
-  memberId: string,
-): Promise<UnsentRecord[]> {
-  const database = await openMemberDatabase(gateways, memberId);
-  return listUnsentRecords(database.db).finally(() => database.close());
-}
-
-/** The database of `memberId` must be closed. */
-export async function deleteMemberData(gateways: Gateways, memberId: string): Promise<void> {
-  await gateways.media.storage.deleteDirectory(memberId);
-  await gateways.database.deleteDatabase(getDatabaseFileName(memberId));
-}
-
-export function getDatabaseFileName(memberId: string): string {
-  return `${memberId}.db`;
-}
-
-async function openMemberDatabase(gateways: Gateways, memberId: string): Promise<LocalDatabase> {
-  const connection = await gateways.database.openDatabase(getDatabaseFileName(memberId));
-  const database = new LocalDatabase(connection);
-  await migrateDatabase(database);
-  return database;
 }
 
 async function openSession(gateways: Gateways, { token, memberId }: Credentials): Promise<Session> {

@@ -3,12 +3,12 @@ import { create, type StoreApi } from 'zustand';
 import type { ApiSchemas } from '@/domain/apiTypes';
 import { getErrorCode } from '@/domain/errors';
 import type { Gateways } from '@/gateways';
+import { deleteMemberData, readUnsentRecords } from '@/services/memberData';
+import { logInterruptedTexts } from '@/services/messages/composer';
 import {
   closeSession,
   createSession,
-  deleteMemberData,
   loadSession,
-  readUnsentRecords,
   requestAccountDeletion,
   type Session,
   stopSession,
@@ -33,7 +33,10 @@ export const useSessionStore = create<SessionState>(() => ({ session: null, sign
 export async function restoreSession(gateways: Gateways): Promise<void> {
   await useFormerSessionsStore.persist.rehydrate();
   if (useSessionStore.getState().session) return;
-  useSessionStore.setState({ session: await loadSession(gateways) });
+  const session = await loadSession(gateways);
+  useSessionStore.setState({ session });
+  // After a failure the texts remain pending, so the next start logs them.
+  if (session) logInterruptedTexts(session).catch(() => undefined);
 }
 
 /** Also erases the data of a membership of this email that ended while it was signed out. */

@@ -301,6 +301,11 @@ CREATE TABLE `queuedTexts` (
 );
 --> statement-breakpoint
 CREATE INDEX `queuedTextsByBulkSend` ON `queuedTexts` (`bulkSendId`,`status`);--> statement-breakpoint
+CREATE TABLE `pendingTexts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`activity` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `cachedReports` (
 	`cacheKey` text PRIMARY KEY NOT NULL,
 	`period` text NOT NULL,

@@ -10,6 +10,7 @@ export * from './invoices';
 export * from './lists';
 export * from './media';
 export * from './messages';
+export * from './pendingTexts';
 export * from './reports';
 export * from './sync';
 export * from './tasks';

@@ -1,7 +1,6 @@
 // Locates the table among a file's rows: below any title rows and above any report footer.
 import { detectValueField } from './cells';
 import { matchHeader, normalizeKeyword, parseKeywords } from './headers';
-import { parseCsvRows } from './rows';
 
 export interface CsvTable {
   /** One per column. They are all empty if the file has no header row. */
@@ -28,11 +27,6 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const TOTAL_WORDS = parseKeywords(
   'total, totals, grand total, sum, count, summe, gesamt, totale, कुल, 合计, 总计, 合計, المجموع',
 );
-
-export function parseCsvTable(text: string): CsvTable {
-  const { headers, rows } = locateTable(parseCsvRows(text));
-  return { headers, rows };
-}
 
 /** `hasHeader` overrides the detection of whether the table's first row is a header. */
 export function locateTable(fileRows: string[][], hasHeader?: boolean): LocatedTable {

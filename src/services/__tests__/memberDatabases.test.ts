@@ -3,8 +3,9 @@ import bundledMigrations from '@/db/migrations/bundle.json';
 import { createSignedInDevice } from '@dev/testing/device';
 import { buildMember, buildOrganization, MEMBER_ID } from '@dev/testing/records';
 
+import { getDatabaseFileName } from '../memberData';
 import { updateProfile } from '../profile';
-import { closeSession, getDatabaseFileName, loadSession, saveSession } from '../session';
+import { closeSession, loadSession, saveSession } from '../session';
 import { listOps } from '../sync/queue';
 import { getSyncState } from '../sync/state';
 

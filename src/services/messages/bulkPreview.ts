@@ -2,7 +2,7 @@ import type { Db } from '@/db/database';
 import { contacts, emailOptOuts } from '@/db/schema';
 import {
   type BulkPlan,
-  MAX_BULK_CONTACT_COUNT,
+  MAX_CANDIDATE_COUNT,
   planBulkSend,
   type Recipient,
 } from '@/domain/bulkPlan';
@@ -47,9 +47,9 @@ export async function buildBulkPlan(
     .from(contacts)
     .where(await buildContactFilter(db, { listId }))
     .orderBy(contacts.sortKey)
-    .limit(MAX_BULK_CONTACT_COUNT + 1);
-  if (candidates.length > MAX_BULK_CONTACT_COUNT) {
-    const limit = MAX_BULK_CONTACT_COUNT;
+    .limit(MAX_CANDIDATE_COUNT + 1);
+  if (candidates.length > MAX_CANDIDATE_COUNT) {
+    const limit = MAX_CANDIDATE_COUNT;
     throw new AppError('list_too_large', `listId=${listId} exceeds limit=${limit}`, { limit });
   }
   const optOuts = await db.select({ email: emailOptOuts.email }).from(emailOptOuts);

@@ -4,7 +4,6 @@ import { replaceRows } from '@/db/bulk';
 import {
   type BulkSend,
   bulkSendEntity,
-  contactLists,
   emailMessageEntity,
   emailMessages,
   queuedTexts,
@@ -18,6 +17,7 @@ import { requireCompleteDncList } from '../dnc';
 import { buildBulkPlan, type BulkSelection } from './bulkPreview';
 import { getTemplateMessage } from './content';
 import { addEmail } from './emails';
+import { findContactList } from '../lists';
 import { type Action, commitAction } from '../sync/action';
 
 /** Queues one message for each recipient, and returns the id of the bulk send. */
@@ -33,7 +33,7 @@ export function startBulkSend(
     if (channel === 'email' && !account.organization.postalAddress) {
       throw new AppError('no_postal_address', 'organization.postalAddress is empty');
     }
-    const list = await db.select().from(contactLists).where(eq(contactLists.id, listId)).get();
+    const list = await findContactList(db, listId);
     const { recipients } = await buildBulkPlan(db, account, listId, template);
     if (!list || recipients.length === 0) {
       throw new AppError('no_recipients', `listId=${listId} has no eligible recipient`);

@@ -8,8 +8,9 @@ import { type ContactWithStatus, findContact } from '../contactQueries';
 import { requireCompleteDncList } from '../dnc';
 import type { Session } from '../session';
 import { matchTexts } from './bulkSends';
+import { composeText } from './composer';
 import { getAttachment } from './content';
-import { buildTextDraft, composeText } from './texts';
+import { buildTextDraft } from './texts';
 import { type Action, commitAction } from '../sync/action';
 
 /** Opens the composer for the next recipient, and resolves when it closes. */

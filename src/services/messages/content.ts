@@ -1,10 +1,10 @@
 import type { Db } from '@/db/database';
+import type { ActivityDraft } from '@/domain/contactActivities';
 import { AppError } from '@/domain/errors';
 import type { Attachment } from '@/domain/media';
 import type { Message } from '@/domain/messages';
 
 import { findMediaAsset } from '../mediaQueries';
-import type { Action } from '../sync/action';
 import { getTemplate } from '../templates';
 
 export type NamedMessage = Message & { templateName?: string };
@@ -35,17 +35,16 @@ export async function getTemplateMessage(
   };
 }
 
-export function logMessage(
-  action: Action,
+export function buildMessageActivity(
   { templateName, subject, body, attachment }: NamedMessage,
   { contactId, campaignId }: MessageTarget,
   event: 'textSent' | 'textHandedOff' | 'emailQueued',
-): string {
+): ActivityDraft {
   const channelType = event === 'emailQueued' ? 'email' : 'sms';
-  return action.logActivity({
+  return {
     type: attachment ? 'media_sent' : channelType,
     contactId,
     campaignId,
     meta: { event, label: subject || templateName || attachment?.name || null, note: body },
-  });
+  };
 }

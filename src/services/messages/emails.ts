@@ -9,7 +9,7 @@ import type { Message } from '@/domain/messages';
 import { getContact } from '../contactQueries';
 import type { ServiceContext } from '../context';
 import { addMediaAsset } from '../media';
-import { logMessage, type MessageTarget, type NamedMessage } from './content';
+import { buildMessageActivity, type MessageTarget, type NamedMessage } from './content';
 import { type Action, commitAction } from '../sync/action';
 
 interface Envelope {
@@ -38,7 +38,7 @@ export function sendEmail(
     const { id: contactId, email } = await getContact(action.db, target.contactId);
     if (!email) throw new AppError('no_email', `contactId=${contactId} has no email`);
     if (message.attachment) await addMediaAsset(action, message.attachment, contactId);
-    const activityId = logMessage(action, message, target, 'emailQueued');
+    const activityId = action.logActivity(buildMessageActivity(message, target, 'emailQueued'));
     addEmail(action, message, { contactId, recipient: email, activityId });
   });
 }

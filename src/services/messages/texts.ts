@@ -1,7 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { buildFullBody, isSentAsLink, type Message } from '@/domain/messages';
 import { isCallable } from '@/domain/phoneNumbers';
-import { exceedsSegmentLimit } from '@/domain/sms';
 import type { ComposerResult, TextDraft } from '@/gateways/sms';
 
 import { getContact } from '../contactQueries';
@@ -9,8 +8,12 @@ import { requireCompleteDncList } from '../dnc';
 import { addMediaAsset, fetchMediaLink } from '../media';
 import { getMediaFile } from '../mediaFiles';
 import type { Session } from '../session';
-import { logMessage, type MessageTarget, type NamedMessage } from './content';
+import { composeText } from './composer';
+import type { ServiceContext } from '../context';
+import type { MessageTarget, NamedMessage } from './content';
 import { commitAction } from '../sync/action';
+
+const BLOCKED_ACTIVITY = { type: 'sms', meta: { blocked: true } } as const;
 
 /** Texts `phone`, or else the contact's first callable number. A blocked attempt is logged. */
 export async function sendText(
@@ -21,7 +24,7 @@ export async function sendText(
   const { id, isBlocked, phones } = await commitAction(session, async (action) => {
     await requireCompleteDncList(action.db);
     const contact = await getContact(action.db, target.contactId);
-    if (contact.isBlocked) action.logActivity({ type: 'sms', ...target, meta: { blocked: true } });
+    if (contact.isBlocked) action.logActivity({ ...BLOCKED_ACTIVITY, ...target });
     else if (message.attachment) await addMediaAsset(action, message.attachment, contact.id);
     return contact;
   });
@@ -29,6 +32,13 @@ export async function sendText(
   const recipient = phones.filter(isCallable).find((candidate) => !phone || candidate === phone);
   if (!recipient) throw new AppError('no_number', `contactId=${id} has no callable number`);
   return composeText(session, await buildTextDraft(session, recipient, message), message, target);
+}
+
+/** Logs an attempt to start a text to a Do-Not-Call contact. */
+export function logBlockedText(context: ServiceContext, contactId: string): Promise<string> {
+  return commitAction(context, (action) => action.logActivity({ ...BLOCKED_ACTIVITY, contactId }), {
+    isAllowedWhenReadOnly: true,
+  });
 }
 
 export async function buildTextDraft(
@@ -46,24 +56,4 @@ export async function buildTextDraft(
     return { phone, body: buildFullBody(message, url) };
   }
   return { phone, body, attachment: await getMediaFile(session, attachment) };
-}
-
-/** Opens the phone's composer, and logs the text unless the user discards it. */
-export async function composeText(
-  session: Session,
-  draft: TextDraft,
-  message: NamedMessage,
-  target: MessageTarget,
-): Promise<ComposerResult> {
-  if (exceedsSegmentLimit(draft.body)) {
-    throw new AppError('text_too_long', `body.length=${draft.body.length} needs too many segments`);
-  }
-  const result = await session.gateways.sms.composeText(draft);
-  if (result !== 'canceled') {
-    const event = result === 'sent' ? 'textSent' : 'textHandedOff';
-    await commitAction(session, (action) => logMessage(action, message, target, event), {
-      isAllowedWhenReadOnly: true,
-    });
-  }
-  return result;
 }

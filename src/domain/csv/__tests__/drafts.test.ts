@@ -1,6 +1,7 @@
+import { parseCsvTable } from '@dev/testing/csv';
+
 import { buildContactDrafts, buildContactDraftsInChunks } from '../drafts';
 import { inferColumnMapping } from '../mapping';
-import { parseCsvTable } from '../table';
 
 function buildDraft(cellsByHeader: Record<string, string>) {
   const row = { Name: 'Maya Alvarez', ...cellsByHeader };

@@ -1,6 +1,7 @@
+import { parseCsvTable } from '@dev/testing/csv';
+
 import { matchHeader } from '../headers';
 import { inferColumnMapping } from '../mapping';
-import { parseCsvTable } from '../table';
 
 test.each([
   ['English', 'Given Name,Surname,Mobile Phone Number,E-mail Address,Account Name'],

@@ -1,8 +1,9 @@
 import iconv from 'iconv-lite';
 
+import { parseCsvTable } from '@dev/testing/csv';
+
 import { decodeText, isGarbledText } from '../encoding';
 import { readImportTable, validateCsvBytes } from '../file';
-import { parseCsvTable } from '../table';
 
 test.each([
   ['commas', 'Name,Phone\nMaya,415-555-0111'],

@@ -5,6 +5,7 @@ import { buildContact, buildDncEntry } from '@dev/testing/records';
 
 import { sendMessage, sendTemplate } from '..';
 import { storeMediaFile } from '../../mediaFiles';
+import { logInterruptedTexts } from '../composer';
 
 async function createSender({ contactFields = {}, templateFields = {}, records = {} } = {}) {
   const contact = buildContact({ email: 'maya@northwind.example', ...contactFields });
@@ -41,6 +42,34 @@ test.each([
 
   expect(composeText).toHaveBeenCalledWith({ phone: '+15125550142', body: 'Hi Maya' });
   expect(await db.select().from(activities)).toMatchObject(expectedActivities);
+});
+
+test('a text is logged once if the app is killed in the composer', async () => {
+  const { session, db, composeText, request } = await createSender();
+  await new Promise((resolve) => {
+    composeText.mockImplementation(() => new Promise(() => resolve(null)));
+    void sendTemplate(session, request);
+  });
+
+  await logInterruptedTexts(session);
+  await logInterruptedTexts(session);
+
+  expect(await db.select().from(activities)).toMatchObject([
+    { contactId: request.contactId, meta: { event: 'textHandedOff', note: 'Hi Maya' } },
+  ]);
+});
+
+test.each([
+  ['was discarded', async () => 'canceled'],
+  ['failed', () => Promise.reject(new Error('No signal'))],
+])('a text that %s is not logged at the next start', async (_, closeComposer) => {
+  const { session, db, composeText, request } = await createSender();
+  composeText.mockImplementation(closeComposer);
+  await Promise.allSettled([sendTemplate(session, request)]);
+
+  await logInterruptedTexts(session);
+
+  expect(await db.select().from(activities)).toEqual([]);
 });
 
 test('a text to a Do-Not-Call number is blocked and logged', async () => {
