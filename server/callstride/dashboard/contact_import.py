@@ -9,6 +9,7 @@ from callstride.activities.entities import ACTIVITY
 from callstride.contacts.duplicates import find_contact_ids_by_key, get_duplicate_keys
 from callstride.contacts.entities import CONTACT
 from callstride.contacts.models import Contact
+from callstride.contacts.phone_numbers import build_stored_phones, is_callable
 from callstride.contacts.schemas import ContactDetails
 from callstride.core.bulk import RowValues
 from callstride.core.database import db
@@ -25,6 +26,10 @@ from callstride.sync.push import apply_ops, begin_push
 
 def import_contacts(manager: Member, request: ImportRequest) -> ImportResult:
     require_writable(manager.organization)
+    for contact in request.contacts:
+        # Duplicate matching and opt-outs ignore a number that is not in E.164 form.
+        if not all(map(is_callable, contact.phones)):
+            contact.phones = build_stored_phones(contact.phones, manager.organization.country)
     context = begin_push(manager)
     # Derived from the rows, so that a repeated import recognizes those without a phone or email.
     import_id = uuid5(manager.org_id, request.model_dump_json(include={"contacts"}))
