@@ -23,6 +23,8 @@ def refresh_account_status(organization: Organization) -> CardPaymentStatus:
     is_enabled = status == "active"
     if organization.card_payments_enabled != is_enabled:
         sync_version = allocate_sync_version(organization.id)
+        # An edit can commit during the processor call, and its `field_updated_at` must be kept.
+        db.session.refresh(organization)
         update_record(organization, sync_version, card_payments_enabled=is_enabled)
     db.session.commit()
     return status
