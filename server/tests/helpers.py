@@ -1,8 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from contextlib import contextmanager
+from threading import Barrier, Thread
 from uuid import uuid4
 
 from flask import current_app
+from werkzeug.serving import make_server
 
 from callstride.auth.tokens import issue_token
 from callstride.core.clock import get_current_time
@@ -65,3 +67,14 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions, contexts))
+
+
+@contextmanager
+def serve_on_loopback(app):
+    """Serve `app` on a free port, and yield its base URL."""
+    server = make_server("127.0.0.1", 0, app, threaded=True)
+    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    try:
+        yield f"http://127.0.0.1:{server.port}"
+    finally:
+        server.shutdown()

@@ -1,9 +1,7 @@
 from datetime import timedelta
-from threading import Thread
 
 import pytest
 from flask import Flask
-from werkzeug.serving import make_server
 
 from callstride.core.clock import get_current_time
 from callstride.organizations.models import Organization
@@ -13,18 +11,16 @@ from callstride_dev.stand_ins.stores import attach_stand_in
 from callstride_dev.stand_ins.stores.controls import WEBHOOKS
 from callstride_dev.stand_ins.stores.purchases import Purchase
 from tests.factories import OrganizationFactory
-from tests.helpers import build_auth_headers, get_row
+from tests.helpers import build_auth_headers, get_row, serve_on_loopback
 
 
 class StoreServer:
-    """Serves the store stand-ins on a loopback port."""
+    """The store stand-ins, attached to the `app` that `base_url` serves."""
 
-    def __init__(self, data_directory):
+    def __init__(self, app, base_url, data_directory):
         self.is_unavailable = False
-        self.app = Flask(__name__)
+        self.app = app
         self.app.before_request(lambda: ("", 503) if self.is_unavailable else None)
-        self.server = make_server("127.0.0.1", 0, self.app, threaded=True)
-        base_url = f"http://127.0.0.1:{self.server.port}"
         environment = attach_stand_in(
             self.app, StandInContext(base_url, "", "", data_directory, None)
         )
@@ -39,10 +35,9 @@ class StoreServer:
 
 @pytest.fixture(scope="session")
 def store_server(tmp_path_factory):
-    store_server = StoreServer(tmp_path_factory.mktemp("stores"))
-    Thread(target=store_server.server.serve_forever, daemon=True).start()
-    yield store_server
-    store_server.server.shutdown()
+    app = Flask(__name__)
+    with serve_on_loopback(app) as base_url:
+        yield StoreServer(app, base_url, tmp_path_factory.mktemp("stores"))
 
 
 @pytest.fixture(autouse=True)

@@ -1,14 +1,12 @@
-from threading import Thread
-
 import pytest
 from flask import Flask
 from pydantic import SecretStr
-from werkzeug.serving import make_server
 
 from callstride.card_payments.models import ProcessorAccount
 from callstride.core.database import db
 from callstride_dev.stand_ins.card_processor import URL_PREFIX, register_processor
 from callstride_dev.stand_ins.card_processor.processor import SECRET_KEY, WEBHOOK_SECRET, Processor
+from tests.helpers import serve_on_loopback
 from tests.invoices.factories import InvoiceFactory
 
 
@@ -23,13 +21,11 @@ def processor(settings, monkeypatch, webhooks):
     stand_in = Processor(webhooks.append)
     app = Flask(__name__)
     register_processor(app, stand_in)
-    server = make_server("127.0.0.1", 0, app, threaded=True)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-    monkeypatch.setattr(settings, "stripe_api_url", f"http://127.0.0.1:{server.port}{URL_PREFIX}")
     monkeypatch.setattr(settings, "stripe_secret_key", SecretStr(SECRET_KEY))
     monkeypatch.setattr(settings, "stripe_webhook_secret", SecretStr(WEBHOOK_SECRET))
-    yield stand_in
-    server.shutdown()
+    with serve_on_loopback(app) as base_url:
+        monkeypatch.setattr(settings, "stripe_api_url", base_url + URL_PREFIX)
+        yield stand_in
 
 
 @pytest.fixture

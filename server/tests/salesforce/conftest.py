@@ -1,13 +1,12 @@
-from threading import Thread
-
 import pytest
 import time_machine
 from flask import Flask
-from werkzeug.serving import make_server
 
 from callstride.core.clock import get_current_time
+from callstride.settings.salesforce import SalesforceSettings
 from callstride_dev.stand_ins.salesforce import attach_salesforce
 from callstride_dev.stand_ins.salesforce.state import SalesforceState
+from tests.helpers import serve_on_loopback
 from tests.salesforce.helpers import USERNAME, connect_salesforce
 
 
@@ -15,15 +14,12 @@ from tests.salesforce.helpers import USERNAME, connect_salesforce
 def stand_in(settings, monkeypatch):
     """Serves a new Salesforce stand-in on loopback, and points both login URLs at it."""
     app, state = Flask(__name__), SalesforceState(settings.public_url)
-    server = make_server("127.0.0.1", 0, app, threaded=True)
-    environment = attach_salesforce(app, f"http://127.0.0.1:{server.port}", state)
-    values = {name.lower(): value for name, value in environment.items()}
-    stand_in_settings = type(settings)(**(settings.model_dump() | values))
-    for name in values:
-        monkeypatch.setattr(settings, name, getattr(stand_in_settings, name))
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.005}).start()
-    yield state
-    server.shutdown()
+    with serve_on_loopback(app) as base_url:
+        environment = attach_salesforce(app, base_url, state)
+        values = {name.lower(): value for name, value in environment.items()}
+        for name, value in SalesforceSettings(**values):
+            monkeypatch.setattr(settings, name, value)
+        yield state
 
 
 @pytest.fixture
