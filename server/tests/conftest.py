@@ -1,8 +1,11 @@
 import pytest
+from flask import Flask
 from flask.testing import FlaskClient
+from flask_socketio import SocketIO
 
 from callstride.app import create_app
 from callstride.core.database import db
+from callstride.core.features import import_feature_modules
 from callstride.core.models import Model
 from callstride.settings import Settings
 from callstride_dev import databases
@@ -66,6 +69,24 @@ def _isolate_test(app, settings, smtp_sink):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def socketio(app, monkeypatch):
+    """Flask-SocketIO's test client requires a server without a message queue."""
+    server = SocketIO(Flask(__name__), async_mode="threading")
+    monkeypatch.setitem(app.extensions, "socketio", server)
+    for module in import_feature_modules("events"):
+        for event_name, handler in module.EVENT_HANDLERS.items():
+            server.on_event(event_name, handler)
+    return server
+
+
+@pytest.fixture
+def connect_socket(app, socketio):
+    return lambda auth_headers: socketio.test_client(
+        app, auth={"token": auth_headers["Authorization"].removeprefix("Bearer ")}
+    )
 
 
 @pytest.fixture

@@ -27,6 +27,8 @@ class ActivityFields(ApiSchema):
 
 class ActivityRecord(SyncedRecord, ActivityFields):
     rep_id: UUID
+    # Email delivery can add a key beyond the limit on input.
+    meta: dict[ShortText, MetaValue] = Field(default={})
 
 
 class TimelineQuery(ApiSchema):

@@ -1,7 +1,9 @@
 """Issues and verifies emailed sign-in codes."""
 
 import hmac
+import logging
 import secrets
+import smtplib
 from datetime import timedelta
 from http import HTTPStatus
 
@@ -14,7 +16,10 @@ from callstride.core.config import get_settings
 from callstride.core.database import db
 from callstride.core.errors import ApiError
 from callstride.core.translations import Language, load_translations
+from callstride.mail.message import encode_address
 from callstride.mail.smtp import connect_smtp
+
+logger = logging.getLogger(__name__)
 
 CODE_LIFETIME = timedelta(minutes=10)
 LOCK_DURATION = timedelta(minutes=15)
@@ -82,12 +87,17 @@ def _send_code(email: str, code: str, language: Language) -> None:
     message = Message(
         subject=translations["code_subject"].format(code=code),
         body=translations["code_body"].format(code=code),
-        recipients=[email],
+        recipients=[encode_address(email)],
     )
     try:
         with connect_smtp() as connection:
             connection.send(message)
+    except smtplib.SMTPRecipientsRefused as error:
+        raise ApiError(
+            HTTPStatus.UNPROCESSABLE_ENTITY, "mail_unavailable", "the SMTP server refused email"
+        ) from error
     except OSError as error:
+        logger.warning("SMTP delivery of a sign-in code failed with %s", type(error).__name__)
         raise ApiError(
             HTTPStatus.SERVICE_UNAVAILABLE, "mail_unavailable", "SMTP delivery of the code failed"
         ) from error

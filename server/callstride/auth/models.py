@@ -32,3 +32,14 @@ class AuthSession(Model):
     expires_at: Mapped[datetime]
 
     member: Mapped[Member] = relationship(lazy="joined", innerjoin=True)
+
+
+class SocketConnection(Model):
+    """An open socket on any API instance. A row that a crash leaves expires with its session."""
+
+    __tablename__ = "socket_connections"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    auth_session_id: Mapped[UUID] = mapped_column(
+        sa.ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
+    )

@@ -8,7 +8,7 @@ from callstride.auth.cookies import delete_session_cookies
 from callstride.auth.guards import get_current_session, token_auth
 from callstride.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
 from callstride.auth.service import authenticate_member
-from callstride.auth.tokens import issue_token
+from callstride.auth.tokens import issue_token, revoke_session
 from callstride.core.config import get_settings
 from callstride.core.database import db
 from callstride.core.rate_limits import hash_limit_key, limiter
@@ -56,8 +56,7 @@ def verify_code(body: VerifyRequest) -> VerifyResponse:
 @blueprint.auth_required(token_auth)
 @blueprint.output({}, status_code=204)
 def revoke_token() -> Response:
-    db.session.delete(get_current_session())
-    db.session.commit()
+    revoke_session(get_current_session())
     response = Response(status=HTTPStatus.NO_CONTENT)
     delete_session_cookies(response)
     return response

@@ -11,7 +11,7 @@ class CodeRequest(ApiSchema):
 
 
 class VerifyRequest(CodeRequest):
-    code: str = Field(pattern=r"^[0-9]{6}$")
+    code: str = Field(max_length=6, pattern=r"^[0-9]{6}$")
 
 
 class Account(ApiSchema):

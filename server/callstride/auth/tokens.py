@@ -5,8 +5,10 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
+import sqlalchemy as sa
 
 from callstride.auth.models import AuthSession
+from callstride.auth.sockets import disconnect_sockets
 from callstride.core.clock import get_current_time
 from callstride.core.config import get_settings
 from callstride.core.database import db
@@ -29,7 +31,7 @@ def issue_token(member: Member) -> str:
 def verify_token(token: str) -> AuthSession:
     try:
         claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError as error:
+    except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, "unauthorized", "token is missing, invalid or expired"
         ) from error
@@ -38,6 +40,13 @@ def verify_token(token: str) -> AuthSession:
         raise ApiError(HTTPStatus.UNAUTHORIZED, "unauthorized", "token is revoked")
     require_membership(auth_session.member)
     return auth_session
+
+
+def revoke_session(auth_session: AuthSession) -> None:
+    is_revoked = AuthSession.id == auth_session.id
+    disconnect_sockets(is_revoked)
+    db.session.execute(sa.delete(AuthSession).where(is_revoked))
+    db.session.commit()
 
 
 def require_membership(member: Member) -> None:

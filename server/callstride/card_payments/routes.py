@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import redirect, request
 from werkzeug import Response
 
-from callstride.auth.guards import get_current_member, token_auth
+from callstride.auth.guards import get_current_member, get_member_limit_key, token_auth
 from callstride.card_payments.accounts import (
     create_onboarding_url,
     refresh_account_status,
@@ -24,14 +24,20 @@ from callstride.card_payments.schemas import (
 from callstride.card_payments.webhooks import handle_webhook
 from callstride.core.database import db
 from callstride.core.pages import PAGE_RESPONSES, render_message_page
-from callstride.core.rate_limits import limiter
+from callstride.core.rate_limits import hash_limit_key, limit_link_requests, limiter
 
 blueprint = APIBlueprint("card_payments", __name__, template_folder="templates")
+
+# Each request uses the processor's rate limit, which all organizations share.
+limit_processor_requests = limiter.shared_limit(
+    "60 per minute", scope="processor_requests", key_func=get_member_limit_key
+)
 
 
 @blueprint.get("/card-payments")
 @blueprint.auth_required(token_auth)
 @blueprint.output(CardPaymentSetup)
+@limit_processor_requests
 def get_setup() -> CardPaymentSetup:
     return CardPaymentSetup(status=refresh_account_status(get_current_member().organization))
 
@@ -40,6 +46,7 @@ def get_setup() -> CardPaymentSetup:
 @blueprint.auth_required(token_auth, roles=["manager"])
 @blueprint.input(CardPaymentPreferences, arg_name="body")
 @blueprint.output(CardPaymentSetup)
+@limit_processor_requests
 def put_preferences(body: CardPaymentPreferences) -> CardPaymentSetup:
     organization = get_current_member().organization
     return CardPaymentSetup(status=set_account_paused(organization, body.is_paused))
@@ -48,6 +55,7 @@ def put_preferences(body: CardPaymentPreferences) -> CardPaymentSetup:
 @blueprint.post("/card-payments/onboarding-link")
 @blueprint.auth_required(token_auth, roles=["manager"])
 @blueprint.output(ProcessorOnboardingLink)
+@limit_processor_requests
 def post_onboarding_link() -> ProcessorOnboardingLink:
     return ProcessorOnboardingLink(url=create_onboarding_url(get_current_member()))
 
@@ -68,6 +76,7 @@ def post_webhook() -> None:
 
 @blueprint.get("/pay/<token>")
 @blueprint.doc(responses=PAGE_RESPONSES)
+@limit_link_requests
 def get_pay_page(token: str) -> Response:
     """Public by design. It creates nothing, because mail scanners open links."""
     invoice = find_invoice_by_token(token)
@@ -77,8 +86,9 @@ def get_pay_page(token: str) -> Response:
 
 
 @blueprint.post("/pay/<token>")
-@limiter.limit("20 per minute", key_func=lambda: request.path)
 @blueprint.doc(responses=PAGE_RESPONSES | {303: "Redirects to a checkout for the current balance"})
+@limit_link_requests
+@limiter.limit("20 per minute", key_func=lambda: hash_limit_key(request.path))
 def post_pay_page(token: str) -> Response:
     """Public by design: the random token is the authorization."""
     invoice = find_invoice_by_token(token)

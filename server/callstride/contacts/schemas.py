@@ -43,6 +43,8 @@ class ContactFields(ContactDetails):
 
 
 class ContactRecord(SyncedRecord, ContactFields):
+    # Normalization and Salesforce can extend the value beyond the limits on input.
+    phones: list[str] = Field(default=[])
     time_zones: list[str]
     external_ids: dict[str, str]
     last_outcome: Outcome | None

@@ -14,12 +14,10 @@ PAGE_RESPONSES: dict[int, Any] = {
     status.value: {"description": status.phrase, "content": {"text/html": {}}}
     for status in (HTTPStatus.OK, HTTPStatus.NOT_FOUND)
 }
-# The page's address holds a token, and its button must not be pressed through a frame.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
-    "Referrer-Policy": "no-referrer",
-    "X-Frame-Options": "DENY",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'"
+    )
 }
 
 

@@ -3,14 +3,11 @@ from hashlib import sha256
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
-REDIS_TIMEOUT_SECONDS = 1
+from callstride.core.redis_options import REDIS_TIMEOUTS
 
 limiter = Limiter(
     get_remote_address,
-    storage_options={
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
-    },
+    storage_options=REDIS_TIMEOUTS,  # type: ignore[arg-type]  # redis-py also accepts floats.
     in_memory_fallback_enabled=True,
     # Only the first request to detect an outage falls back. Concurrent ones would raise.
     swallow_errors=True,

@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel, to_snake
 NO_NUL_PATTERN = r"^[^\x00]*$"
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
+MAX_LONG_TEXT_LENGTH = 32_000
 MAX_SAFE_INTEGER = 2**53 - 1
 
 _convert_to_column_name = cache(to_snake)
@@ -18,14 +19,21 @@ _convert_to_column_name = cache(to_snake)
 def _validate_timestamp(timestamp: datetime) -> datetime:
     if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
         raise ValueError(f"year={timestamp.year} is outside the range 1970 to 2199")
-    return timestamp
+    # PostgreSQL rejects an offset of 16 hours or more.
+    return timestamp.astimezone(UTC)
+
+
+def _normalize_email(email: str) -> str:
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("the local part is not ASCII, which SMTP cannot carry without SMTPUTF8")
+    return email.lower()
 
 
 ShortText = Annotated[str, Field(max_length=255, pattern=NO_NUL_PATTERN)]
 RequiredText = Annotated[str, Field(min_length=1, max_length=255, pattern=NO_NUL_PATTERN)]
-LongText = Annotated[str, Field(max_length=32_000, pattern=NO_NUL_PATTERN)]
+LongText = Annotated[str, Field(max_length=MAX_LONG_TEXT_LENGTH, pattern=NO_NUL_PATTERN)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(_validate_timestamp)]
-NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
+NormalizedEmail = Annotated[EmailStr, Field(max_length=255), AfterValidator(_normalize_email)]
 SafeInteger = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 
 

@@ -5,16 +5,18 @@ from apiflask import APIBlueprint
 from flask import Response, request
 
 from callstride.auth.cookies import set_session_cookies
-from callstride.auth.guards import get_current_member, token_auth
+from callstride.auth.guards import get_current_member, get_member_limit_key, token_auth
 from callstride.auth.routes import limit_sign_in_failures
 from callstride.auth.schemas import VerifyRequest
 from callstride.core.errors import ApiError
+from callstride.core.rate_limits import limiter
 from callstride.dashboard import contact_queries, schemas, sessions, team_activity
 from callstride.dashboard.contact_import import import_contacts
 from callstride.dashboard.static_files import send_dashboard_file
 
 blueprint = APIBlueprint("dashboard", __name__)
 require_manager = blueprint.auth_required(token_auth, roles=["manager"])
+limit_bulk_requests = limiter.limit("60 per minute", key_func=get_member_limit_key)
 
 
 @blueprint.get("/dashboard/")
@@ -72,6 +74,7 @@ def get_contact_tags() -> schemas.ContactTags:
 @require_manager
 @blueprint.input(schemas.ContactQuery, location="query", arg_name="query")
 @blueprint.output(schemas.ContactExport)
+@limit_bulk_requests
 def get_contact_export(query: schemas.ContactQuery) -> Response:
     body = contact_queries.build_export_json(get_current_member(), query)
     return Response(body, mimetype="application/json")
@@ -81,6 +84,7 @@ def get_contact_export(query: schemas.ContactQuery) -> Response:
 @require_manager
 @blueprint.input(schemas.ImportRequest, arg_name="body")
 @blueprint.output(schemas.ImportResult)
+@limit_bulk_requests
 def post_contact_import(body: schemas.ImportRequest) -> schemas.ImportResult:
     return import_contacts(get_current_member(), body)
 

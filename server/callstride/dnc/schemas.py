@@ -7,7 +7,7 @@ from callstride.core.schemas import ApiSchema, ShortText, SyncedRecord, Timestam
 
 
 class DncEntryFields(ApiSchema):
-    phone: str = Field(pattern=E164_PATTERN.pattern)
+    phone: str = Field(max_length=16, pattern=E164_PATTERN.pattern)
     reason: ShortText = ""
     added_at: Timestamp
 

@@ -42,5 +42,4 @@ def _send_stored_file(path: Path, download_name: str, mime_type: str) -> Respons
         download_name=download_name,
     )
     response.cache_control.private = True
-    response.headers.update({"X-Content-Type-Options": "nosniff", "X-Robots-Tag": "noindex"})
     return response

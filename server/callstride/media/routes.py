@@ -7,10 +7,11 @@ from uuid import UUID
 from apiflask import APIBlueprint, FileSchema
 from flask import Response, request
 
-from callstride.auth.guards import get_current_member, token_auth
+from callstride.auth.guards import get_current_member, get_member_limit_key, token_auth
 from callstride.core.config import get_settings
 from callstride.core.database import db
 from callstride.core.pages import PAGE_RESPONSES, render_message_page
+from callstride.core.rate_limits import limit_link_requests, limiter
 from callstride.media.links import create_signed_link, find_linked_asset
 from callstride.media.models import MAX_FILE_BYTES
 from callstride.media.responses import send_asset, send_thumbnail
@@ -38,6 +39,7 @@ def _accept_large_body(view: Callable[Parameters, ResultT]) -> Callable[Paramete
 
 @blueprint.post("/media")
 @blueprint.auth_required(token_auth)
+@limiter.limit("1000 per hour", key_func=get_member_limit_key)
 @_accept_large_body
 @blueprint.input(UploadRequest, location="files", arg_name="body")
 @blueprint.output(UploadResponse)
@@ -70,6 +72,7 @@ def get_link(asset_id: UUID) -> MediaLink:
 @blueprint.get("/m/<token>")
 @blueprint.output(FileSchema(), content_type="*/*")
 @blueprint.doc(responses={404: PAGE_RESPONSES[404]})
+@limit_link_requests
 def get_linked_media(token: str) -> Response:
     """Public by design: the signed token is the authorization."""
     asset = find_linked_asset(token)

@@ -6,6 +6,7 @@ from flask import Response
 from callstride.auth.guards import get_current_member, token_auth
 from callstride.core.database import db
 from callstride.core.pages import PAGE_RESPONSES, render_message_page
+from callstride.core.rate_limits import limit_link_requests
 from callstride.messages.models import EmailMessage
 from callstride.messages.opt_outs import find_message_by_token, unsubscribe_recipient
 from callstride.messages.quota import get_email_quota
@@ -24,6 +25,7 @@ def get_quota() -> EmailQuota:
 
 @blueprint.get("/unsubscribe/<token>")
 @blueprint.doc(responses=PAGE_RESPONSES)
+@limit_link_requests
 def get_unsubscribe_page(token: str) -> Response:
     """Ask for confirmation. Mail scanners follow links, so a GET has no effect."""
     return _render_page(find_message_by_token(token), "unsubscribe")
@@ -31,6 +33,7 @@ def get_unsubscribe_page(token: str) -> Response:
 
 @blueprint.post("/unsubscribe/<token>")
 @blueprint.doc(responses=PAGE_RESPONSES)
+@limit_link_requests
 def post_unsubscribe(token: str) -> Response:
     """Unsubscribe in one click, as RFC 8058 specifies."""
     message = find_message_by_token(token)

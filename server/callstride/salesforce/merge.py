@@ -2,11 +2,10 @@
 
 from callstride.core.bulk import RowValues
 from callstride.core.clock import convert_to_epoch_ms
+from callstride.core.schemas import MAX_LONG_TEXT_LENGTH
 from callstride.salesforce.mapping import assign_phones, convert_to_contact_values
 from callstride.salesforce.models import SalesforceLink
 from callstride.salesforce.objects import RemoteRecord
-
-MAX_NOTES_LENGTH = 32_000
 
 
 def merge_record(
@@ -52,5 +51,5 @@ def _retain_local_values(
         values["phones"] = list(dict.fromkeys([*edits["phones"], *unsent_phones]))
     if link.is_new_match and "notes" in edits and contact["notes"] not in edits["notes"]:
         new_notes = "" if edits["notes"] in contact["notes"] else f"\n\n{edits['notes']}"
-        values["notes"] = (contact["notes"] + new_notes)[:MAX_NOTES_LENGTH]
+        values["notes"] = (contact["notes"] + new_notes)[:MAX_LONG_TEXT_LENGTH]
     return values

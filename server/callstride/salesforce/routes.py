@@ -5,6 +5,7 @@ from flask import Response
 
 from callstride.auth.guards import get_current_member, token_auth
 from callstride.core.pages import PAGE_RESPONSES, render_message_page
+from callstride.core.rate_limits import limit_link_requests
 from callstride.organizations.models import Member
 from callstride.salesforce import connections, service
 from callstride.salesforce.schemas import (
@@ -14,9 +15,7 @@ from callstride.salesforce.schemas import (
     SalesforceStatus,
 )
 
-blueprint = APIBlueprint(
-    "salesforce", __name__, url_prefix="/salesforce", template_folder="templates"
-)
+blueprint = APIBlueprint("salesforce", __name__, url_prefix="/salesforce")
 
 
 @blueprint.get("/connection")
@@ -54,6 +53,7 @@ def post_authorization(body: SalesforceAuthorizationRequest) -> SalesforceAuthor
 @blueprint.get("/callback")
 @blueprint.input(SalesforceCallbackQuery, location="query", arg_name="query")
 @blueprint.doc(responses=PAGE_RESPONSES)
+@limit_link_requests
 def get_callback(query: SalesforceCallbackQuery) -> Response:
     """Name the organization and ask for confirmation, since a sign-in link can be forwarded."""
     authorization = connections.find_authorization(query.state)
@@ -65,6 +65,7 @@ def get_callback(query: SalesforceCallbackQuery) -> Response:
 @blueprint.post("/callback")
 @blueprint.input(SalesforceCallbackQuery, location="query", arg_name="query")
 @blueprint.doc(responses=PAGE_RESPONSES)
+@limit_link_requests
 def post_callback(query: SalesforceCallbackQuery) -> Response:
     authorization = connections.find_authorization(query.state)
     if authorization is None:

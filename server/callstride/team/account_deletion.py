@@ -4,6 +4,7 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from callstride.auth.models import AuthSession
+from callstride.auth.sockets import disconnect_sockets
 from callstride.core.database import db
 from callstride.core.errors import ApiError
 from callstride.core.jobs import enqueue_after_commit
@@ -13,13 +14,14 @@ from callstride.organizations.models import Member, Organization
 from callstride.organizations.versioning import update_record
 from callstride.salesforce.connections import disconnect_organization
 from callstride.sync.entity import PushContext
-from callstride.team.members import begin_team_change, find_other_manager
+from callstride.sync.push import begin_push
+from callstride.team.members import find_other_manager
 from callstride.team.removal import end_membership, erase_member
 
 
 def delete_account(member: Member, organization_name: str | None) -> None:
     """Erase `member`. For the last manager, `organization_name` confirms deleting everything."""
-    context = begin_team_change(member)
+    context = begin_push(member)
     if successor := find_other_manager(member):
         end_membership(context, member, successor)
         erase_member(member, context.sync_version)
@@ -62,6 +64,7 @@ def _delete_organization(context: PushContext) -> None:
     organization = context.member.organization
     for member in db.session.scalars(sa.select(Member).where(Member.org_id == organization.id)):
         erase_member(member, context.sync_version)
+    disconnect_sockets(AuthSession.member.has(org_id=organization.id))
     update_record(
         organization,
         context.sync_version,

@@ -18,13 +18,14 @@ from callstride.organizations.models import Member
 from callstride.organizations.read_only import require_writable
 from callstride.push.service import send_push_message
 from callstride.sync.entity import Change, PushContext
-from callstride.team.members import begin_team_change, log_team_activity
+from callstride.sync.push import begin_push
+from callstride.team.members import log_team_activity
 from callstride.team.schemas import AssignmentRequest, AssignmentResult
 
 
 def assign_contacts(manager: Member, request: AssignmentRequest) -> AssignmentResult:
     """Distribute contacts round-robin. The order is deterministic, so a repeat changes nothing."""
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     require_writable(manager.organization)
     rep_ids = list(dict.fromkeys(request.rep_ids))
     _require_assignable(manager.org_id, rep_ids)

@@ -17,7 +17,8 @@ from callstride.organizations.models import Member, Organization
 from callstride.organizations.read_only import require_writable
 from callstride.organizations.versioning import update_record
 from callstride.sync.entity import PushContext
-from callstride.team.members import begin_team_change, find_member, get_member, log_team_activity
+from callstride.sync.push import begin_push
+from callstride.team.members import find_member, get_member, log_team_activity
 from callstride.team.removal import end_membership
 
 # A resend within this interval is treated as a retry of the previous request.
@@ -26,7 +27,7 @@ MIN_RESEND_INTERVAL = timedelta(minutes=1)
 
 def invite_member(manager: Member, email: str) -> Member:
     """Invite `email` as a rep. A pending invitation is returned unchanged."""
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     require_writable(manager.organization)
     if not manager.organization.is_onboarded:
         raise ApiError(
@@ -50,7 +51,7 @@ def invite_member(manager: Member, email: str) -> Member:
 
 
 def resend_invitation(manager: Member, member_id: UUID) -> None:
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     require_writable(manager.organization)
     member = get_member(manager.org_id, member_id)
     _require_pending(member)
@@ -60,7 +61,7 @@ def resend_invitation(manager: Member, member_id: UUID) -> None:
 
 
 def revoke_invitation(manager: Member, member_id: UUID) -> None:
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     member = find_member(manager.org_id, member_id)
     if member is not None and member.status != "removed":
         _require_pending(member)

@@ -1,4 +1,4 @@
-"""Lookups and the write context that the team's operations share."""
+"""Lookups and the activity log that the team's operations share, and promotion."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -6,22 +6,13 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from callstride.activities.models import Activity
-from callstride.auth.tokens import require_membership
-from callstride.core.clock import get_current_time
 from callstride.core.database import db
 from callstride.core.errors import ApiError
 from callstride.organizations.models import Member
 from callstride.organizations.read_only import require_writable
-from callstride.organizations.versioning import allocate_sync_version, update_record
+from callstride.organizations.versioning import update_record
 from callstride.sync.entity import PushContext
-
-
-def begin_team_change(actor: Member) -> PushContext:
-    """Lock the organization, and refuse an `actor` who was removed while waiting for the lock."""
-    sync_version = allocate_sync_version(actor.org_id)
-    db.session.expire_all()
-    require_membership(actor)
-    return PushContext(actor, sync_version, get_current_time())
+from callstride.sync.push import begin_push
 
 
 def find_member(org_id: UUID, member_id: UUID) -> Member | None:
@@ -64,7 +55,7 @@ def log_team_activity(context: PushContext, event: str, **meta: str | int) -> No
 
 
 def promote_member(manager: Member, member_id: UUID) -> Member:
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     require_writable(manager.organization)
     member = get_member(manager.org_id, member_id)
     if member.status != "active":

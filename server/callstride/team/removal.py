@@ -3,6 +3,8 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
+from callstride.auth.models import AuthSession
+from callstride.auth.sockets import disconnect_sockets
 from callstride.campaigns.entities import CAMPAIGN
 from callstride.campaigns.models import Campaign
 from callstride.contacts.assignment import Reassignment, reassign_contacts, transfer_records
@@ -13,10 +15,10 @@ from callstride.organizations.models import Member
 from callstride.organizations.versioning import update_record
 from callstride.push.models import PushMessage
 from callstride.sync.entity import PushContext
+from callstride.sync.push import begin_push
 from callstride.tasks.entities import TASK
 from callstride.tasks.models import Task
 from callstride.team.members import (
-    begin_team_change,
     find_other_manager,
     get_member,
     log_team_activity,
@@ -25,7 +27,7 @@ from callstride.team.members import (
 
 def remove_member(manager: Member, member_id: UUID) -> None:
     """End a membership and move its work to `manager`. Allowed in a read-only organization."""
-    context = begin_team_change(manager)
+    context = begin_push(manager)
     if member_id == manager.id:
         code = "cannot_remove_self" if find_other_manager(manager) else "last_manager"
         raise ApiError(HTTPStatus.CONFLICT, code, f"member_id={member_id} is the caller")
@@ -43,6 +45,7 @@ def end_membership(context: PushContext, member: Member, successor: Member) -> N
     """
     is_first_invitation = member.status == "invited" and member.joined_at is None
     update_record(member, context.sync_version, status="removed")
+    disconnect_sockets(AuthSession.member_id == member.id)
     if is_first_invitation:
         # Without a membership on record, the email can create its own organization.
         erase_member(member, context.sync_version)

@@ -1,11 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field
 
 from callstride.check_ins.schemas import CheckInRecord
 from callstride.core.schemas import ApiSchema, NormalizedEmail, ShortText
-from callstride.mail.message import encode_address
 from callstride.organizations.schemas import MemberRecord
 
 MAX_ASSIGNMENT_CONTACT_COUNT = 10_000
@@ -26,12 +25,6 @@ class TeamOverview(ApiSchema):
 
 class InvitationRequest(ApiSchema):
     email: NormalizedEmail
-
-    @field_validator("email")
-    @classmethod
-    def _require_smtp_encodable(cls, email: str) -> str:
-        encode_address(email)
-        return email
 
 
 class AssignmentRequest(ApiSchema):

@@ -962,3 +962,21 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_salesforce_links_org_id"), "salesforce_links", ["org_id"], unique=False
     )
+    op.create_table(
+        "socket_connections",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_socket_connections_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_auth_session_id"),
+        "socket_connections",
+        ["auth_session_id"],
+        unique=False,
+    )

@@ -1,7 +1,7 @@
 import factory
 
 from callstride.core.clock import get_current_time
-from callstride.messages.models import BulkSend
+from callstride.messages.models import BulkSend, EmailOptOut
 from tests.factories import SyncedFactory
 
 
@@ -14,3 +14,10 @@ class BulkSendFactory(SyncedFactory):
     list_name = "Renewals"
     template_name = "Coverage review"
     created_at = factory.LazyFunction(get_current_time)
+
+
+class EmailOptOutFactory(SyncedFactory):
+    class Meta:
+        model = EmailOptOut
+
+    email = factory.Sequence(lambda index: f"customer{index}@example.com")
