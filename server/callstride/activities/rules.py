@@ -4,9 +4,25 @@ import sqlalchemy as sa
 
 from callstride.activities.models import Activity
 from callstride.contacts.models import Contact
-from callstride.core.bulk import match_ids
+from callstride.core.bulk import ID_ARRAY_TYPE
 from callstride.core.database import db
 from callstride.sync.entity import Change, PushRules
+
+LATEST_CALL = (
+    sa.select(Activity)
+    .where(Activity.contact_id == Contact.id, Activity.outcome.is_not(None))
+    .order_by(Activity.at.desc(), Activity.updated_at.desc())
+    .limit(1)
+)
+UPDATE_LAST_CALL = (
+    sa.update(Contact.__table__)
+    .where(Contact.id == sa.any_(sa.bindparam("contact_ids", type_=ID_ARRAY_TYPE)))
+    .values(
+        last_outcome=LATEST_CALL.with_only_columns(Activity.outcome).scalar_subquery(),
+        last_called_at=LATEST_CALL.with_only_columns(Activity.at).scalar_subquery(),
+        sync_version=sa.bindparam("version"),
+    )
+)
 
 
 class ActivityRules(PushRules):
@@ -17,20 +33,6 @@ class ActivityRules(PushRules):
             for change in changes
             if change.current["type"] == "call" and change.current["contact_id"]
         }
-        if not contact_ids:
-            return
-        latest_call = (
-            sa.select(Activity)
-            .where(Activity.contact_id == Contact.id, Activity.outcome.is_not(None))
-            .order_by(Activity.at.desc(), Activity.updated_at.desc())
-            .limit(1)
-        )
-        db.session.execute(
-            sa.update(Contact.__table__)
-            .where(match_ids(Contact.id, contact_ids))
-            .values(
-                last_outcome=latest_call.with_only_columns(Activity.outcome).scalar_subquery(),
-                last_called_at=latest_call.with_only_columns(Activity.at).scalar_subquery(),
-                sync_version=self.context.sync_version,
-            )
-        )
+        if contact_ids:
+            parameters = {"contact_ids": list(contact_ids), "version": self.context.sync_version}
+            db.session.execute(UPDATE_LAST_CALL, parameters)

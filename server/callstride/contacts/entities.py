@@ -9,14 +9,14 @@ from callstride.sync.entity import MEMBER_REFERENCE, IdExpression, Reference, Sy
 
 # Work that a rep logged offline is accepted after the contact is reassigned.
 CONTACT_REFERENCE = Reference("contact", allows_former_owner=True)
+PARENT_CONTACT = Contact.__table__.alias("parent")
 
 
 def match_owned_contact(
     contact_id: sa.SQLColumnExpression[Any], rep_id: IdExpression
 ) -> sa.ColumnElement[bool]:
     """Build the `rep_filter` condition of a record that follows its contact's owner."""
-    contacts = Contact.__table__.alias()
-    return sa.exists().where(contacts.c.id == contact_id, contacts.c.owner_id == rep_id)
+    return sa.exists().where(PARENT_CONTACT.c.id == contact_id, PARENT_CONTACT.c.owner_id == rep_id)
 
 
 CONTACT = SyncedEntity(

@@ -19,11 +19,7 @@ SEARCH_TEXT_SQL = r"""lower(regexp_replace(normalize(
 
 class Contact(SyncedModel):
     __tablename__ = "contacts"
-    __table_args__ = (
-        build_sync_index(),
-        sa.Index(None, "phones", postgresql_using="gin"),
-        sa.Index("ix_contacts_lower_email", sa.text("lower(email)")),
-    )
+    __table_args__ = (build_sync_index(),)
 
     owner_id: Mapped[UUID] = mapped_column(index=True)
     first_name: Mapped[str]

@@ -1,6 +1,7 @@
 """Set-based statements that bind one parameter regardless of the row count."""
 
 from collections.abc import Collection, Iterable, Mapping, Sequence
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -12,16 +13,18 @@ from callstride.core.database import db
 
 RowValues = dict[str, Any]
 
+ROWS_JSON = sa.bindparam("rows_json", type_=sa.Text)
+ID_ARRAY_TYPE = ARRAY(sa.Uuid)
+
 
 def match_ids(column: sa.SQLColumnExpression[Any], ids: Iterable[UUID]) -> sa.ColumnElement[bool]:
-    return sa.any_(sa.literal(list(ids), ARRAY(sa.Uuid))) == column
+    return sa.any_(sa.literal(list(ids), ID_ARRAY_TYPE)) == column
 
 
 def insert_rows(table: sa.Table, rows: Sequence[Mapping[str, Any]]) -> None:
     """Insert `rows`, which must all have the same keys."""
     if rows:
-        source = _build_recordset(table, rows, rows[0].keys())
-        db.session.execute(sa.insert(table).from_select(list(rows[0]), sa.select(source)))
+        _execute_with_rows(_build_insert(table, tuple(rows[0])), rows, rows[0].keys())
 
 
 def update_rows(
@@ -29,17 +32,32 @@ def update_rows(
 ) -> None:
     """Write `column_names` of each of `rows` to the table row with the same `id`."""
     if rows:
-        source = _build_recordset(table, rows, ["id", *column_names])
-        values = {name: source.c[name] for name in column_names}
-        db.session.execute(sa.update(table).where(table.c.id == source.c.id).values(values))
+        _execute_with_rows(_build_update(table, tuple(column_names)), rows, ["id", *column_names])
 
 
-def _build_recordset(
-    table: sa.Table, rows: Sequence[Mapping[str, Any]], column_names: Collection[str]
-) -> sa.TableValuedAlias:
+def _execute_with_rows(
+    statement: sa.Executable, rows: Sequence[Mapping[str, Any]], column_names: Collection[str]
+) -> None:
     document = orjson.dumps([{name: row[name] for name in column_names} for row in rows])
+    db.session.execute(statement, {ROWS_JSON.key: document.decode()})
+
+
+@lru_cache
+def _build_insert(table: sa.Table, column_names: tuple[str, ...]) -> sa.Insert:
+    source = _build_recordset(table, column_names)
+    return sa.insert(table).from_select(column_names, sa.select(source))
+
+
+@lru_cache
+def _build_update(table: sa.Table, column_names: tuple[str, ...]) -> sa.Update:
+    source = _build_recordset(table, ["id", *column_names])
+    values = {name: source.c[name] for name in column_names}
+    return sa.update(table).where(table.c.id == source.c.id).values(values)
+
+
+def _build_recordset(table: sa.Table, column_names: Collection[str]) -> sa.TableValuedAlias:
     return (
-        sa.func.json_to_recordset(sa.cast(sa.literal(document.decode()), sa.JSON))
+        sa.func.json_to_recordset(sa.cast(ROWS_JSON, sa.JSON))
         .table_valued(*(sa.column(name, table.c[name].type) for name in column_names))
         .render_derived(with_types=True)
     )

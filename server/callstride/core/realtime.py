@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import cast
 from uuid import UUID
 
@@ -20,3 +21,9 @@ def get_member_room(member_id: UUID) -> str:
 def emit_change_event(org_id: UUID) -> None:
     """Prompt the organization's clients to pull. The event has no payload."""
     get_socketio().emit("changed", to=get_organization_room(org_id))
+
+
+def emit_change_event_to_members(member_ids: Iterable[UUID]) -> None:
+    # Socket.IO treats an empty list of rooms as a broadcast to every organization.
+    if rooms := [get_member_room(member_id) for member_id in member_ids]:
+        get_socketio().emit("changed", to=rooms)

@@ -1,6 +1,13 @@
 from uuid import UUID
 
-from callstride.core.schemas import ApiSchema, LongText, RequiredText, ShortText, SyncedRecord, Timestamp
+from callstride.core.schemas import (
+    ApiSchema,
+    LongText,
+    RequiredText,
+    ShortText,
+    SyncedRecord,
+    Timestamp,
+)
 from callstride.mail.models import DeliveryStatus
 from callstride.messages.models import BulkSendStatus, Channel
 

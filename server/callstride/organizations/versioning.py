@@ -12,11 +12,12 @@ from callstride.core.realtime import emit_change_event
 from callstride.organizations.models import Organization
 
 
-def allocate_sync_version(org_id: UUID) -> int:
+def allocate_sync_version(org_id: UUID, *, notifies_organization: bool = True) -> int:
     """Lock the organization until commit and return the version for the rows about to change.
 
     Call this before reading the rows to be written. The row lock makes version order equal
     commit order, so no network call may happen between this call and the commit.
+    Without `notifies_organization`, the caller emits the change event.
     """
     sync_version = db.session.execute(
         sa.update(Organization)
@@ -24,7 +25,8 @@ def allocate_sync_version(org_id: UUID) -> int:
         .values(sync_version=Organization.sync_version + 1)
         .returning(Organization.sync_version)
     ).scalar_one()
-    run_after_commit(partial(emit_change_event, org_id))
+    if notifies_organization:
+        run_after_commit(partial(emit_change_event, org_id))
     return sync_version
 
 

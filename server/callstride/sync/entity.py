@@ -15,7 +15,7 @@ from callstride.core.models import SyncedModel
 from callstride.core.schemas import ApiSchema, SyncedRecord
 from callstride.organizations.models import Member
 
-IdExpression = UUID | sa.BindParameter[UUID]
+IdExpression = UUID | sa.ColumnElement[UUID]
 
 # "member" is anyone who can see the record. "author" is its author or a manager.
 Permission = Literal["member", "author", "manager", "nobody"]

@@ -13,7 +13,7 @@ from callstride.core.database import db
 from callstride.organizations.models import Member
 from callstride.sync.cursor import Cursor, decode_cursor, encode_cursor, get_epoch
 from callstride.sync.entity import get_entities
-from callstride.sync.pull_query import build_page_parameters, build_page_query, build_pull_filter
+from callstride.sync.pull_query import build_pull_filter, read_page
 
 LAST_SYNCED_RESOLUTION = timedelta(minutes=1)
 
@@ -29,8 +29,9 @@ def pull_changes(member: Member, since: str, limit: int) -> bytes:
     if is_reset:
         cursor = Cursor(head.epoch)
 
-    parameters = build_page_parameters(member, cursor, limit)
-    rows = db.session.connection().execute(build_page_query(member.is_manager), parameters).all()
+    total_count = _count_records(member) if is_reset else None
+    rows = [] if cursor == head else read_page(member, cursor, limit)
+    db.session.commit()
     records: dict[str, list[orjson.Fragment]] = defaultdict(list)
     removed_ids: dict[str, list[UUID]] = defaultdict(list)
     for _, _, _, entity_name, record_id, record_json in rows:
@@ -48,7 +49,7 @@ def pull_changes(member: Member, since: str, limit: int) -> bytes:
             "epoch": member.organization.sync_epoch,
             "hasMore": has_more,
             "isReset": is_reset,
-            "totalCount": _count_records(member) if is_reset else None,
+            "totalCount": total_count,
             "serverTime": get_current_time().isoformat(timespec="milliseconds"),
         }
     )

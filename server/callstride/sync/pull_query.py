@@ -1,12 +1,14 @@
 """The statement that reads one page of changes across all synced tables."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
 
+from callstride.core.database import db, execute_with_cached_plan
 from callstride.organizations.models import Member
 from callstride.sync.cursor import Cursor
 from callstride.sync.entity import SyncedEntity, get_entities
@@ -29,24 +31,60 @@ class ViewerParameters:
     org_id: sa.BindParameter[UUID] = VIEWER_ORG_ID
 
 
-@cache
-def build_page_query(is_manager: bool) -> sa.Executable:
-    """Select (sync_version, table_name, id, entity, record_id, record_json) in cursor order.
+def build_viewer_parameters(member: Member) -> dict[str, object]:
+    return {VIEWER_ID.key: member.id, VIEWER_ORG_ID.key: member.org_id}
 
-    `record_json` is NULL for a record that the client must remove.
+
+def read_page(member: Member, cursor: Cursor, limit: int) -> Sequence[Sequence[Any]]:
+    """Return (sync_version, table_name, id, entity, record_id, record_json) in cursor order.
+
+    `record_json` is None for a record that the client must remove.
     """
+    parameters = _build_page_parameters(member, cursor, limit)
+    # Most pulls concern two or three tables, and each table makes the page query slower to start.
+    versions = execute_with_cached_plan(_build_latest_versions_query(), parameters).mappings().one()
+    table_names = frozenset(
+        name
+        for name, version in versions.items()
+        if version is not None and version >= cursor.version
+    )
+    if not table_names:
+        return []
+    query = _build_page_query(member.is_manager, table_names)
+    return db.session.connection().execute(query, parameters).all()
+
+
+@cache
+def _build_latest_versions_query() -> sa.Executable:
+    tables = [entity.table for entity in get_entities().values()]
+    filters = {table: table.c.org_id == VIEWER_ORG_ID for table in tables}
+    filters[Revocation.__table__] = Revocation.member_id == VIEWER_ID
+    return sa.select(
+        *(
+            sa.select(sa.func.max(table.c.sync_version)).where(row_filter).label(table.name)
+            for table, row_filter in filters.items()
+        )
+    )
+
+
+@lru_cache
+def _build_page_query(is_manager: bool, table_names: frozenset[str]) -> sa.Executable:
     viewer = ViewerParameters(is_manager)
-    selects = [_select_records(entity, viewer) for entity in get_entities().values()]
-    if not is_manager:
+    entities = [entity for entity in get_entities().values() if entity.table.name in table_names]
+    selects = [_select_records(entity, viewer) for entity in entities]
+    if Revocation.__table__.name in table_names:
         selects.append(_select_revocations(viewer))
-    return sa.union_all(*selects).order_by("sync_version", "table_name", "id").limit(PAGE_LIMIT)
+    return (
+        sa.select(sa.union_all(*selects).subquery())
+        .order_by("sync_version", "table_name", "id")
+        .limit(PAGE_LIMIT)
+    )
 
 
-def build_page_parameters(member: Member, cursor: Cursor, limit: int) -> dict[str, object]:
+def _build_page_parameters(member: Member, cursor: Cursor, limit: int) -> dict[str, object]:
     tables = [Revocation.__table__, *(entity.table for entity in get_entities().values())]
     return {
-        "viewer_id": member.id,
-        "viewer_org_id": member.org_id,
+        **build_viewer_parameters(member),
         "page_limit": limit,
         "cursor_version": cursor.version,
         **{f"{table.name}_after_id": cursor.get_lower_bound_id(table.name) for table in tables},

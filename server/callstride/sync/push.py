@@ -20,6 +20,7 @@ from callstride.organizations.read_only import require_writable
 from callstride.organizations.versioning import allocate_sync_version
 from callstride.sync.batch import APPLIED, Batch
 from callstride.sync.entity import Op, PushContext, SyncedEntity, get_entities
+from callstride.sync.recipients import notify_recipients
 from callstride.sync.schemas import EntityOpBody, OpResult
 from callstride.sync.serialization import build_record_json
 from callstride.sync.visibility import build_visibility_filter
@@ -57,9 +58,9 @@ def _parse_op(raw_op: object, now: datetime) -> Op:
     )
 
 
-def begin_push(member: Member) -> PushContext:
+def begin_push(member: Member, *, notifies_organization: bool = True) -> PushContext:
     """Take the organization's write lock on behalf of `member`."""
-    sync_version = allocate_sync_version(member.org_id)
+    sync_version = allocate_sync_version(member.org_id, notifies_organization=notifies_organization)
     # The role or status can change while this transaction waits for the organization's lock.
     db.session.get(Member, member.id, populate_existing=True)
     require_membership(member)
@@ -67,12 +68,15 @@ def begin_push(member: Member) -> PushContext:
 
 
 def _commit_ops(member: Member, ops: Sequence[Op]) -> list[OpResult]:
-    context = begin_push(member)
+    has_shared_records = any(op.entity.rep_filter is None for op in ops)
+    context = begin_push(member, notifies_organization=has_shared_records)
     if any(op.is_delete or not op.entity.is_exempt_from_read_only for op in ops):
         require_writable(member.organization)
     results = apply_ops(context, ops)
     op_results = list(zip(ops, results, strict=True))
     records = _load_records(member, [op for op, result in op_results if result is not APPLIED])
+    if not has_shared_records:
+        notify_recipients(context)
     db.session.commit()
     return [
         result

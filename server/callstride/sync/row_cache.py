@@ -3,16 +3,20 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
 import sqlalchemy as sa
 
-from callstride.core.bulk import RowValues, insert_rows, match_ids, update_rows
+from callstride.core.bulk import ID_ARRAY_TYPE, RowValues, insert_rows, update_rows
 from callstride.core.database import db
 from callstride.organizations.models import Member
 from callstride.sync.entity import Change, Op, SyncedEntity, get_entities
 from callstride.sync.models import Revocation
+from callstride.sync.pull_query import ViewerParameters, build_viewer_parameters
 from callstride.sync.visibility import build_visibility_filter
+
+RECORD_IDS = sa.bindparam("record_ids", type_=ID_ARRAY_TYPE)
 
 
 @dataclass(slots=True)
@@ -46,18 +50,26 @@ class RowCache:
         return net_changes
 
     def _load_rows(self, entity: SyncedEntity, ids: Collection[UUID], member: Member) -> None:
-        table = entity.table
-        has_revocation = sa.exists().where(
-            Revocation.member_id == member.id,
-            Revocation.record_id == table.c.id,
-            Revocation.entity == entity.name,
-        )
-        query = sa.select(build_visibility_filter(entity, member), has_revocation, *table.c)
-        column_names = table.c.keys()
-        rows = db.session.connection().execute(query.where(match_ids(table.c.id, ids))).all()
+        query = _build_row_query(entity, member.is_manager)
+        parameters = build_viewer_parameters(member) | {RECORD_IDS.key: list(ids)}
+        column_names = entity.table.c.keys()
+        rows = db.session.connection().execute(query, parameters).all()
         for is_visible, was_visible, *columns in rows:
             values: RowValues = dict(zip(column_names, columns, strict=True))
             self._rows[entity.name, values["id"]] = CachedRow(values, bool(is_visible), was_visible)
+
+
+@cache
+def _build_row_query(entity: SyncedEntity, is_manager: bool) -> sa.Executable:
+    table = entity.table
+    viewer = ViewerParameters(is_manager)
+    has_revocation = sa.exists().where(
+        Revocation.member_id == viewer.id,
+        Revocation.record_id == table.c.id,
+        Revocation.entity == entity.name,
+    )
+    query = sa.select(build_visibility_filter(entity, viewer), has_revocation, *table.c)
+    return query.where(table.c.id == sa.any_(RECORD_IDS))
 
 
 def _collect_record_ids(ops: Sequence[Op]) -> dict[str, set[UUID]]:

@@ -299,18 +299,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_contacts_lower_email", "contacts", [sa.literal_column("lower(email)")], unique=False
-    )
-    op.create_index(
         op.f("ix_contacts_org_id_sync_version_id"),
         "contacts",
         ["org_id", "sync_version", "id"],
         unique=False,
     )
     op.create_index(op.f("ix_contacts_owner_id"), "contacts", ["owner_id"], unique=False)
-    op.create_index(
-        op.f("ix_contacts_phones"), "contacts", ["phones"], unique=False, postgresql_using="gin"
-    )
     op.create_table(
         "dnc_entries",
         sa.Column("id", sa.Uuid(), nullable=False),

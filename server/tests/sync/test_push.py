@@ -143,15 +143,16 @@ def test_batch_over_the_size_limit_is_refused(client, rep):
     assert response.status_code == 422
 
 
-def test_rule_12_change_event_has_no_payload(client, rep, monkeypatch):
+def test_rule_12_change_event_has_no_payload(client, manager, rep, monkeypatch):
     emit = Mock()
     monkeypatch.setattr(get_socketio(), "emit", emit)
 
     push_ops(client, rep, [build_create_contact_op()])
 
-    emit.assert_called_once_with("changed", to=f"organization:{rep.org_id}")
+    emit.assert_called_once_with("changed", to=[f"member:{manager.id}"])
 
 
+@pytest.mark.usefixtures("manager")
 def test_rule_12_change_event_follows_the_commit(client, rep, monkeypatch):
     committed_counts = []
 
