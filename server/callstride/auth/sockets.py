@@ -21,4 +21,4 @@ def _close_sockets(socket_ids: Sequence[str]) -> None:
     for socket_id in socket_ids:
         # The client's next request tells it why its access ended.
         socketio.emit("changed", to=socket_id)
-        socketio.server.disconnect(socket_id)
+        socketio.server.disconnect(socket_id)  # type: ignore[attr-defined]  # Not in the stubs.

@@ -22,10 +22,14 @@ def _build_dashboard(settings, monkeypatch, tmp_path):
 
 
 @pytest.fixture
-def record_ids(client, manager, rep):
-    """The ids, by entity name, of records that `rep` created."""
-    # With a town in the table, geocoding does not load the bundled data.
+def _create_town():
+    """With a town in the table, geocoding does not load the bundled data."""
     TownFactory()
+
+
+@pytest.fixture
+def record_ids(client, manager, rep, _create_town):
+    """The ids, by entity name, of records that `rep` created."""
     return create_records(client, rep)
 
 

@@ -2,8 +2,8 @@ import json
 from pathlib import Path
 
 OPENAPI_DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())
-ROUTES = [
-    f"{method.upper()} {path}"
+OPERATIONS = {
+    f"{method.upper()} {path}": operation
     for path, operations in OPENAPI_DOCUMENT["paths"].items()
-    for method in operations
-]
+    for method, operation in operations.items()
+}

@@ -4,7 +4,7 @@ from io import BytesIO
 
 import pytest
 
-from tests.access.openapi import OPENAPI_DOCUMENT
+from tests.access.openapi import OPENAPI_DOCUMENT, OPERATIONS
 from tests.helpers import build_auth_headers, build_create_contact_op, push_ops
 
 KIB = 1024
@@ -33,12 +33,11 @@ def find_unbounded_schemas(node, location):
 
 def test_every_text_list_and_map_of_a_request_has_a_limit():
     inputs = {
-        f"{method} {path}": [
+        route: [
             operation.get("requestBody"),
             *(item for item in operation.get("parameters", []) if item["in"] == "query"),
         ]
-        for path, operations in OPENAPI_DOCUMENT["paths"].items()
-        for method, operation in operations.items()
+        for route, operation in OPERATIONS.items()
     }
 
     assert list(find_unbounded_schemas(inputs, "")) == []

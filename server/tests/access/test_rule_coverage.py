@@ -3,7 +3,7 @@ import re
 from callstride.core.features import import_feature_modules
 from callstride.sync.entity import get_entities
 from tests.access.entity_rules import ENTITY_RULES
-from tests.access.openapi import OPENAPI_DOCUMENT, ROUTES
+from tests.access.openapi import OPENAPI_DOCUMENT, OPERATIONS
 from tests.access.route_rules import MANAGER_ROUTES, MEMBER_ROUTES, PUBLIC_ROUTES
 
 
@@ -14,11 +14,11 @@ def test_openapi_file_lists_every_flask_route(app):
         for method in rule.methods - {"HEAD", "OPTIONS"}
     ]
 
-    assert sorted(flask_routes) == sorted(ROUTES)
+    assert sorted(flask_routes) == sorted(OPERATIONS)
 
 
 def test_every_route_has_one_rule():
-    assert sorted([*PUBLIC_ROUTES, *MEMBER_ROUTES, *MANAGER_ROUTES]) == sorted(ROUTES)
+    assert sorted([*PUBLIC_ROUTES, *MEMBER_ROUTES, *MANAGER_ROUTES]) == sorted(OPERATIONS)
 
 
 def test_every_synced_entity_has_a_rule_and_a_record(record_ids):
