@@ -7,6 +7,7 @@ import { permissionPrompts } from './src/i18n/locales/en.json';
 const APPLICATION_ID = 'com.callstride.app';
 const BRAND_BACKGROUND = '#0B1E3D';
 const mapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const localesDirectory = join(__dirname, 'src/i18n/locales');
 
 function buildIosStrings(fileName: string): Record<string, string> {
@@ -41,12 +42,30 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     permissions: ['android.permission.CALL_PHONE', 'android.permission.SCHEDULE_EXACT_ALARM'],
-    adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_BACKGROUND },
+    // The project template and libraries declare these, but the app does not use them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+    adaptiveIcon: {
+      foregroundImage: './assets/logo.png',
+      monochromeImage: './assets/logo.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
   },
   extra: {
     apiUrl: process.env.API_URL,
@@ -62,7 +81,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     'expo-iap',
     'expo-image',
-    ['expo-notifications', { icon: './assets/logo.png', color: BRAND_BACKGROUND }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BACKGROUND }],
     'expo-video',
     '@react-native-community/datetimepicker',
     [
