@@ -1,5 +1,6 @@
 import type { Outcome, Stage } from './apiTypes';
 import { groupByKey } from './collections';
+import { isFamilyNameFirst } from './names';
 import { type CountryCode, formatPhoneNumber } from './phoneNumbers';
 import { normalizeSearchText } from './search';
 
@@ -27,7 +28,9 @@ export interface ContactIdentity {
 }
 
 export function getFullName(contact: Pick<ContactIdentity, 'firstName' | 'lastName'>): string {
-  return `${contact.firstName} ${contact.lastName}`.trim();
+  const { firstName, lastName } = contact;
+  const isReversed = isFamilyNameFirst(firstName) && isFamilyNameFirst(lastName);
+  return (isReversed ? `${lastName} ${firstName}` : `${firstName} ${lastName}`).trim();
 }
 
 export function getDisplayName(contact: ContactIdentity, country: CountryCode): string {

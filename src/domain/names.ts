@@ -1,3 +1,10 @@
+// Kana, Han and Hangul.
+const FAMILY_NAME_FIRST_PATTERN = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+
+export function isFamilyNameFirst(name: string): boolean {
+  return FAMILY_NAME_FIRST_PATTERN.test(name);
+}
+
 /** Returns the first letters of the first and last words, or '' for a name without letters. */
 export function getInitials(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);

@@ -1,4 +1,5 @@
 import { getFieldValues, type MappedColumn } from './fields';
+import { isFamilyNameFirst } from '../names';
 
 export interface PersonName {
   firstName: string;
@@ -8,8 +9,6 @@ export interface PersonName {
 const HONORIFIC_PATTERN = /^(?:mr|mrs|ms|miss|dr|dra|prof|sr|sra|mme|herr|frau|sig|dott)\.?$/i;
 const SUFFIX_PATTERN = /^(?:jr|sr|ii|iii|iv|md|ph\.?d|dds|cpa|esq|inc|llc|ltd)\.?$/i;
 const PARTICLE_PATTERN = /^(?:van|von|de[lnr]?|della|d[aiou]|d[ao]s|l[ae]|al|el|bin|ibn|st\.)$/i;
-// Kana, Han and Hangul names put the family name first.
-const FAMILY_NAME_FIRST_PATTERN = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
 /** Reads the first and last name columns. A full-name column supplies what they lack. */
 export function readName(row: string[], columns: MappedColumn[]): PersonName {
@@ -34,7 +33,7 @@ function splitFullName(fullName: string): PersonName {
   const words = fullName.split(/\s+/);
   if (words.length > 2 && HONORIFIC_PATTERN.test(words[0] ?? '')) words.shift();
   if (words.length === 1) return { firstName: fullName, lastName: '' };
-  if (FAMILY_NAME_FIRST_PATTERN.test(fullName)) {
+  if (isFamilyNameFirst(fullName)) {
     return { firstName: words.slice(1).join(' '), lastName: words[0] ?? '' };
   }
   const splitIndex = findLastNameIndex(words);

@@ -1,7 +1,8 @@
-import { and, count, desc, eq, exists, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, or } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import { type BulkSend, bulkSends, contacts, emailMessages, queuedTexts } from '@/db/schema';
+import { getFullName } from '@/domain/contacts';
 import type { RecipientStatus } from '@/domain/messages';
 
 export interface BulkProgress extends BulkSend {
@@ -54,16 +55,16 @@ export async function findUnfinishedBulkText(db: Db): Promise<BulkProgress | nul
 }
 
 /** Lists the failed recipients first, then the queued ones. */
-export function listBulkRecipients(
+export async function listBulkRecipients(
   db: Db,
   bulkSend: BulkSend,
   limit: number,
 ): Promise<BulkRecipient[]> {
   const table = RECIPIENT_TABLES[bulkSend.channel];
-  return db
+  const rows = await db
     .select({
       id: table.contactId,
-      name: sql<string | null>`trim(${contacts.firstName} || ' ' || ${contacts.lastName})`,
+      contact: { firstName: contacts.firstName, lastName: contacts.lastName },
       address: table.recipient,
       status: table.status,
       reason: table.reason,
@@ -73,6 +74,7 @@ export function listBulkRecipients(
     .where(eq(table.bulkSendId, bulkSend.id))
     .orderBy(desc(eq(table.status, 'failed')), desc(eq(table.status, 'queued')), contacts.sortKey)
     .limit(limit);
+  return rows.map(({ contact, ...row }) => ({ ...row, name: contact && getFullName(contact) }));
 }
 
 async function countRecipients(db: Db, bulkSend: BulkSend): Promise<BulkProgress> {
