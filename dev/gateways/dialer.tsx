@@ -32,7 +32,7 @@ export function FakeCallScreen(): ReactNode {
           <DevText>Simulated call</DevText>
           <DevText size={28}>{call.phone}</DevText>
         </View>
-        <DevButton label="Decline the call prompt" onPress={() => endCall('cancelled')} />
+        <DevButton label="Decline the call prompt" onPress={() => endCall('canceled')} />
         <DevButton label="End call" color="#DC2626" onPress={() => endCall('returned')} />
       </View>
     )

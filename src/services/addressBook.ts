@@ -16,6 +16,7 @@ import { buildSearchColumns, getFullName } from '@/domain/contacts';
 import { DuplicateIndex } from '@/domain/duplicates';
 import { AppError } from '@/domain/errors';
 import type { AddressBookGateway } from '@/gateways/addressBook';
+import { hasAccess } from '@/gateways/permissionGateway';
 
 import { getAccount } from './account';
 import { type AddressBookContext, listActiveLinks, syncAddressBook } from './addressBookSync';
@@ -97,7 +98,7 @@ export async function saveContactToPhone(
   const { addressBook } = context.gateways;
   const { db } = context.database;
   const permission = await addressBook.requestPermission();
-  if (permission === 'denied' || permission === 'undetermined') {
+  if (!hasAccess(permission)) {
     throw new AppError('address_book_denied', `permission=${permission}`);
   }
   const contact = await getContact(db, contactId);

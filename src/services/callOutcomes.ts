@@ -111,7 +111,9 @@ async function applyCallResult(
     action.setDerivedFields(contactEntity, contact, { lastOutcome: outcome, lastCalledAt: at });
   }
   if (contact && stage) await applyContactEdit(action, contact, { stage });
-  if (isOptOut) await (contact ? addOptOut(action, contact) : addDncEntries(action, [phone]));
+  if (isOptOut && contact) await addOptOut(action, contact);
+  // A sync can remove the contact, or the dialed number from it, before the outcome is logged.
+  if (isOptOut && !contact?.phones.includes(phone)) await addDncEntries(action, [phone]);
   const taskId =
     task &&
     addTask(action, {

@@ -58,7 +58,7 @@ export async function placeCall(
     await discardPendingCall(context, call.id);
     throw new AppError('call_not_placed', `The dialer rejected callId=${call.id}`);
   });
-  if (result === 'cancelled') await discardPendingCall(context, call.id);
+  if (result === 'canceled') await discardPendingCall(context, call.id);
   if (result === 'returned') await saveReturnTime(context, call.id);
   return result;
 }

@@ -58,7 +58,7 @@ function trackHandOff(openDialer: () => Promise<unknown>): Promise<HandOffResult
     openDialer().catch((error: unknown) => {
       stopTracking();
       // iOS reports a declined prompt as a failure to open the URL.
-      if (wasPrompted) resolve('cancelled');
+      if (wasPrompted) resolve('canceled');
       else reject(error);
     });
   });

@@ -1,4 +1,4 @@
-import { activateLanguage } from '@/i18n/language';
+import { activateLocale } from '@/i18n';
 import { fakePrint } from '@dev/gateways/print';
 import { createSignedInDevice } from '@dev/testing/device';
 import { buildInvoice, buildPayment, ISSUED_FIELDS } from '@dev/testing/invoiceRecords';
@@ -11,7 +11,7 @@ import { listPendingShares, shareInvoicePdf } from '../invoiceShares';
 const INVOICE_ID = 'invoice-1';
 const EMAIL_REQUEST = { invoiceId: INVOICE_ID, recipient: 'maya@cedar.example' };
 
-beforeEach(() => activateLanguage('en'));
+beforeEach(() => activateLocale('en', []));
 
 async function createDeviceWithInvoice({ invoice, contact, organization, payments = [] } = {}) {
   const createPdf = jest.fn(fakePrint.createPdf);
@@ -60,7 +60,7 @@ describe('the PDF', () => {
   });
 
   test("is dated in the organization's time zone and the user's language", async () => {
-    await activateLanguage('es');
+    await activateLocale('es', []);
     const invoice = { ...ISSUED_FIELDS, issuedAt: '2027-03-11T02:00:00.000Z' };
 
     const html = await renderHtml({ invoice, organization: { timeZone: 'America/Chicago' } });

@@ -71,10 +71,10 @@ describe('iOS', () => {
     expect(openURL).toHaveBeenCalledWith(`tel:${PHONE}`);
   });
 
-  test('a prompt dismissed with an error is cancelled', async () => {
+  test('a prompt dismissed with an error is canceled', async () => {
     rejectUrlAfter(1000);
 
-    expect(await runHandOff(['inactive', 1000, 'active'])).toBe('cancelled');
+    expect(await runHandOff(['inactive', 1000, 'active'])).toBe('canceled');
     expect(listeners.size).toBe(0);
   });
 
