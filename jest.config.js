@@ -37,7 +37,7 @@ function createPhoneProject(platform, testMatch) {
 
 module.exports = {
   // The first test of a run waits for Babel to fill its cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...SHARED_OPTIONS, displayName: 'domain', testMatch: ['**/src/domain/**/*.test.ts'] },

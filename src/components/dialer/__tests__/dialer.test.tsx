@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { activities, tasks } from '@/db/schema';
@@ -7,7 +7,7 @@ import { getContact } from '@/services/contactQueries';
 import { buildCampaign, buildLead } from '@dev/testing/campaigns';
 import type { DeviceOptions } from '@dev/testing/device';
 import { buildSyncedFields, MEMBER_ID } from '@dev/testing/records';
-import { killApp, launchApp, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, killApp, launchApp, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const SECOND_CONTACT_PHONE = '+15125550102';
 const OTHER_PHONE = '+15125550199';
@@ -35,13 +35,6 @@ async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
     await pressControl(name);
     await advanceTime(400);
-  }
-}
-
-async function advanceTime(durationMs: number) {
-  // Each render schedules the next timer, so time passes in steps.
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
-    await act(() => jest.advanceTimersByTimeAsync(100));
   }
 }
 
@@ -119,7 +112,8 @@ test('the second tap of a double tap does not choose a stage', async () => {
   await pressButtons('Call', 'End call');
 
   await pressControl('Wrong number');
-  await pressButtons('Client');
+  fireEvent.press(await screen.findByRole('button', { name: 'Client' }));
+  await advanceTime(400);
 
   expect((await getContact(db, 'lead-1')).stage).toBe('lead');
 });

@@ -1,8 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildBulkFixture, buildTemplate } from '@dev/testing/messages';
 import { buildContact } from '@dev/testing/records';
-import { fillField, killApp, launchApp, pressControl, renderApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  fillField,
+  killApp,
+  launchApp,
+  pressControl,
+  renderApp,
+} from '@dev/testing/renderApp';
 
 const ana = buildContact({ firstName: 'Ana', phones: ['+15125550101'], email: 'ana@a.example' });
 const ben = buildContact({ firstName: 'Ben', phones: ['+15125550102'] });
@@ -20,12 +27,6 @@ async function startBulkText() {
   await pressControl('Start sending');
   await screen.findByText(/Next text in/);
   return { device, getBodies: () => composeText.mock.calls.map(([draft]) => draft.body) };
-}
-
-async function advanceSeconds(secondCount) {
-  for (let index = 0; index < secondCount; index += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-  }
 }
 
 test('a chip inserts a merge field into the saved template', async () => {
@@ -94,14 +95,14 @@ test('Pause stops the countdown', async () => {
   const { getBodies } = await startBulkText();
 
   await pressControl('Pause');
-  await advanceSeconds(5);
+  await advanceTime(5000);
 
   expect(getBodies()).toEqual([]);
 });
 
 test('a bulk text killed in the composer resumes with the next recipient', async () => {
   const { device, getBodies } = await startBulkText();
-  await advanceSeconds(4);
+  await advanceTime(4000);
   killApp();
 
   await launchApp(device, '/bulk-send');
