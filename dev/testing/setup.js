@@ -38,8 +38,10 @@ jest.mock('zustand/vanilla', () => ({
 // Emitted by gluestack on import, and by sheets and swipe rows without their native parts.
 const IGNORED_WARNINGS =
   /SafeAreaView has been deprecated|scrollable node handle|gesture are worklets/;
-const logWarning = console.warn;
-console.warn = (...args) => IGNORED_WARNINGS.test(args[0]) || logWarning(...args);
+for (const level of ['warn', 'error']) {
+  const logMessage = console[level];
+  console[level] = (...args) => IGNORED_WARNINGS.test(args[0]) || logMessage(...args);
+}
 
 // Measured on the fake clock that renderRouter installs.
 configure({ asyncUtilTimeout: 10_000 });
