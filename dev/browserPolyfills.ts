@@ -16,3 +16,10 @@ Object.assign(BackHandler, {
 addEventListener('keyup', (event) => {
   if (event.key === 'Escape') [...backListeners].reverse().some((listener) => listener());
 });
+
+// react-native-web ignores thumbColor while a switch is on.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync(
+  "div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important }",
+);
+document.adoptedStyleSheets.push(styleSheet);
