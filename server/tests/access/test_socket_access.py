@@ -23,14 +23,14 @@ def test_socket_of_a_read_only_organization_is_accepted(connect_socket, organiza
 
 
 @pytest.mark.parametrize(
-    ("listener_name", "expected_events"), [("other_rep", [CHANGE_EVENT]), ("foreign_manager", [])]
+    ("listener_name", "expected_events"), [("manager", [CHANGE_EVENT]), ("foreign_manager", [])]
 )
 def test_change_event_has_no_payload_and_stays_in_the_organization(
-    request, client, connect_socket, manager, rep, listener_name, expected_events
+    request, client, connect_socket, rep, listener_name, expected_events
 ):
     socket = connect_socket(build_auth_headers(request.getfixturevalue(listener_name)))
 
-    push_ops(client, manager, [build_create_contact_op(ownerId=str(rep.id))])
+    push_ops(client, rep, [build_create_contact_op()])
 
     assert socket.get_received() == expected_events
 
