@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { convertToAsciiDigits } from '@/domain/digits';
 import { showToast } from '@/hooks/toast';
 import { useGateways } from '@/hooks/useGateways';
 import { getLanguage } from '@/i18n';
@@ -51,7 +52,7 @@ export function CodeForm({
   }
 
   function handleCodeChange(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = convertToAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     setErrorMessage(undefined);
     if (digits.length === CODE_LENGTH && digits !== code) void verifyCode(digits);

@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { convertToTimeZone } from '@/domain/timeZones';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
@@ -13,11 +13,15 @@ import { StatTile } from '../common';
 
 export function CollectedTodayTile(): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatRoundedMoney } = useFormat();
   const { member, organization } = useAccount();
-  const dayStartMs = startOfDay(new TZDate(useCurrentTime(), organization.timeZone)).getTime();
+  const dayStartMs = startOfDay(
+    convertToTimeZone(useCurrentTime(), organization.timeZone),
+  ).getTime();
   const { data: amountMinor = 0 } = useLocalQuery(['collected', dayStartMs], (db) =>
     sumCollectedSince(db, member.id, dayStartMs),
   );
-  return <StatTile label={t('finance.collected')} value={formatMoney(amountMinor)} isOnHeader />;
+  return (
+    <StatTile label={t('finance.collected')} value={formatRoundedMoney(amountMinor)} isOnHeader />
+  );
 }

@@ -19,11 +19,7 @@ interface AttachmentInputProps extends FieldProps {
 }
 
 /** Picks, captures or removes one attachment. Save its value with `addMediaAsset`. */
-export function AttachmentInput({
-  value,
-  onChange,
-  ...fieldProps
-}: AttachmentInputProps): ReactNode {
+function AttachmentInput({ value, onChange, ...fieldProps }: AttachmentInputProps): ReactNode {
   const { t } = useTranslation();
   const picker = useDisclosure();
 
@@ -59,7 +55,7 @@ export function AttachmentField<Values extends FieldValues>({
 }
 
 /** A thumbnail, name and size. A press opens the preview. */
-export function AttachmentRow({
+function AttachmentRow({
   attachment,
   onRemove,
 }: {

@@ -17,14 +17,14 @@ const SOURCES: (Pick<Tile, 'icon' | 'hue'> & { source: MediaSource })[] = [
   { source: 'link', ...MEDIA_ICONS.url },
 ];
 
-/** Offers each source whose permissions the user has not denied. */
+/** Offers the sources that capture only while neither the camera nor the microphone is denied. */
 export function MediaSourceGrid({ onSelect }: { onSelect(source: MediaSource): void }): ReactNode {
   const { t } = useTranslation();
   const { system } = useGateways();
-  const deniedPermissions = useDeniedCapturePermissions();
-  const { camera, microphone } = deniedPermissions;
+  const { camera, microphone } = useDeniedCapturePermissions();
+  const isCaptureDenied = camera || microphone;
   const tiles = SOURCES.filter(
-    ({ source }) => !REQUIRED_PERMISSIONS[source].some((name) => deniedPermissions[name]),
+    ({ source }) => !isCaptureDenied || REQUIRED_PERMISSIONS[source].length === 0,
   ).map(({ source, ...tile }) => ({
     ...tile,
     label: t(`mediaSources.${source}`),
@@ -34,12 +34,16 @@ export function MediaSourceGrid({ onSelect }: { onSelect(source: MediaSource): v
   return (
     <>
       <TileGrid tiles={tiles} maxColumnCount={tiles.length === 4 ? 2 : 3} />
-      {(camera || microphone) && (
+      {isCaptureDenied && (
         <Notice
           tone="info"
           message={t(camera && microphone ? 'media.captureDenied' : singleDenialKey)}
         >
-          <Button variant="outline" label={t('common.openSettings')} onPress={system.openSettings} />
+          <Button
+            variant="outline"
+            label={t('common.openSettings')}
+            onPress={system.openSettings}
+          />
         </Notice>
       )}
     </>

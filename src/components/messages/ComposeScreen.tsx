@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isCallable } from '@/domain/phoneNumbers';
 import { useContact } from '@/hooks/useContacts';
+import { useSession } from '@/hooks/useSession';
 import type { ContactWithStatus } from '@/services/contactQueries';
+import { logBlockedText } from '@/services/messages/texts';
 
 import { EmptyState, Header, RecordLoader, Screen, ScreenScroll } from '../common';
 import { ComposeForm } from './ComposeForm';
@@ -42,17 +44,7 @@ function UnreachableState({
   isEmail: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  if (contact.isBlocked && !isEmail) {
-    return (
-      <EmptyState
-        icon="ban-outline"
-        hue="red"
-        title={t('errors.do_not_call')}
-        message={t('messages.blockedMessage')}
-        actions={[{ label: t('common.goBack'), onPress: router.back }]}
-      />
-    );
-  }
+  if (contact.isBlocked && !isEmail) return <BlockedState contactId={contact.id} />;
   const reason = isEmail ? 'no_email' : 'no_number';
   return (
     <EmptyState
@@ -63,6 +55,21 @@ function UnreachableState({
       actions={[
         { label: t('contacts.edit'), onPress: () => router.push(`/contacts/${contact.id}/edit`) },
       ]}
+    />
+  );
+}
+
+function BlockedState({ contactId }: { contactId: string }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  useEffect(() => void logBlockedText(session, contactId), [session, contactId]);
+  return (
+    <EmptyState
+      icon="ban-outline"
+      hue="red"
+      title={t('errors.do_not_call')}
+      message={t('messages.blockedMessage')}
+      actions={[{ label: t('common.goBack'), onPress: router.back }]}
     />
   );
 }
