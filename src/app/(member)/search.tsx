@@ -41,12 +41,13 @@ export default function SearchScreen(): ReactNode {
 }
 
 function SearchResults({ query, onClear }: { query: string; onClear(): void }): ReactNode {
+  const { t } = useTranslation();
   return (
     <RecordList
       {...useContactSearch({ query })}
       scrollResetKey={query}
       renderRow={(contact) => <ContactRow contact={contact} />}
-      emptyState={<NoResultsState onClear={onClear} />}
+      emptyState={<NoResultsState clearLabel={t('common.clearSearch')} onClear={onClear} />}
     />
   );
 }

@@ -37,8 +37,8 @@ export function CampaignCard({ campaign, hasStatus }: CampaignCardProps): ReactN
         <Row gap={12}>
           <IconTile {...MODE_TILES[mode]} size={44} />
           <Column fill>
-            <Row gap={8} align="flex-start">
-              <Text weight="semibold" numberOfLines={2} fill>
+            <Row wrap justify="space-between" style={{ columnGap: 8 }}>
+              <Text weight="semibold" numberOfLines={2}>
                 {name}
               </Text>
               {hasStatus && (

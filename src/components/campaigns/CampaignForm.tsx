@@ -20,7 +20,8 @@ import { useMembers } from '@/hooks/useMembers';
 import { useAccount } from '@/hooks/useSession';
 import { type CampaignInput, saveCampaign } from '@/services/campaigns';
 
-import { Button, OptionList, RowGroup, Section } from '../common';
+import { Button, IconTile, OptionList, RowGroup, Section } from '../common';
+import { MODE_TILES } from './appearance';
 import { FormScreen, FormSection, SelectField, SwitchRow, TextField } from '../form';
 import { CampaignMessageFields } from './CampaignMessageFields';
 import { DeleteCampaignButton } from './DeleteCampaignButton';
@@ -81,7 +82,7 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
       footerContent={
         isDraft && (
           <Button
-            variant="link"
+            variant="outline"
             label={t('campaigns.saveDraft')}
             isDisabled={isReadOnly}
             onPress={submitSave}
@@ -126,6 +127,7 @@ export function CampaignForm({ campaign, defaults }: CampaignFormProps): ReactNo
               value,
               label: t(`dialModes.${value}`),
               detail: t(`dialModeDescriptions.${value}`),
+              leading: <IconTile {...MODE_TILES[value]} />,
             }))}
             value={mode}
             onChange={setMode}

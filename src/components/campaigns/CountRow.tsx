@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useFormat } from '@/hooks/useFormat';
 import type { Hue } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 
-import { Row, Text } from '../common';
+import { Dot, Row, Text } from '../common';
 
 export function CountRow({
   label,
@@ -16,11 +14,10 @@ export function CountRow({
   count: number;
   hue: Hue;
 }): ReactNode {
-  const { hues } = useTheme();
   const formattedCount = useFormat().formatNumber(count);
   return (
     <Row gap={12} accessible aria-label={`${label}: ${formattedCount}`}>
-      <View style={{ width: 10, height: 10, borderRadius: 3, backgroundColor: hues[hue].fill }} />
+      <Dot hue={hue} size={10} />
       <Text color="textSecondary" fill>
         {label}
       </Text>

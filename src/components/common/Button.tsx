@@ -1,5 +1,6 @@
 import { Spinner } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADII } from '@/theme/tokens';
 import { createStyles, useColor } from '@/theme/useTheme';
@@ -7,6 +8,9 @@ import { createStyles, useColor } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Above this text size, the label needs the icon's room.
+const MAX_ICON_FONT_SCALE = 1.3;
 
 const LABEL_COLORS = {
   primary: 'onFill',
@@ -38,6 +42,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_ICON_FONT_SCALE;
   const labelColor = LABEL_COLORS[variant];
   const spinnerColor = useColor(labelColor);
   return (
@@ -51,7 +56,7 @@ export function Button({
       {isLoading ? (
         <Spinner color={spinnerColor} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={18} color={labelColor} />
+        icon && !isTextLarge && <Icon name={icon} size={18} color={labelColor} />
       )}
       <Text weight="semibold" color={labelColor} align="center">
         {label}

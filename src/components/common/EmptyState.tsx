@@ -48,7 +48,13 @@ export function EmptyState({
   );
 }
 
-export function NoResultsState({ onClear }: { onClear(): void }): ReactNode {
+export function NoResultsState({
+  clearLabel,
+  onClear,
+}: {
+  clearLabel?: string;
+  onClear(): void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -56,7 +62,7 @@ export function NoResultsState({ onClear }: { onClear(): void }): ReactNode {
       hue="slate"
       title={t('common.noResults')}
       message={t('common.noResultsMessage')}
-      actions={[{ label: t('common.showAll'), variant: 'outline', onPress: onClear }]}
+      actions={[{ label: clearLabel ?? t('common.showAll'), variant: 'outline', onPress: onClear }]}
     />
   );
 }

@@ -51,7 +51,12 @@ export function Header({
             {count !== undefined && <CountBadge label={count.toLocaleString(i18n.language)} />}
           </Row>
           {subtitle ? (
-            <Text variant="secondary" color="onHeaderSecondary" numberOfLines={2}>
+            <Text
+              variant="secondary"
+              color="onHeaderSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -82,6 +82,7 @@ export function OptionList<Value>({ options, value, onChange }: ChoiceProps<Valu
           onPress={() => onChange(option.value)}
         >
           <Row gap={12} style={{ minHeight: 52, paddingVertical: 8, paddingEnd: 8 }}>
+            {option.leading}
             <Column fill>
               <Text weight="semibold">{option.label}</Text>
               {option.detail ? (

@@ -22,7 +22,7 @@ export function Dot({ hue, size = 6 }: { hue: Hue; size?: number }): ReactNode {
   const { hues } = useTheme();
   return (
     <View
-      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: hues[hue].text }}
+      style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: hues[hue].fill }}
     />
   );
 }
@@ -69,7 +69,13 @@ export function CountBadge({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <Badge style={[PILL_STYLE, { backgroundColor: colors.onHeader, flexShrink: 0 }]}>
-      <Text variant="secondary" weight="heavy" color="headerBackground" isNumeric>
+      <Text
+        variant="secondary"
+        weight="heavy"
+        color="headerBackground"
+        isNumeric
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </Badge>

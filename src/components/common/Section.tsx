@@ -16,7 +16,7 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column style={{ marginTop: -4 }}>
       <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <Text role="heading" variant="heading" fill>
+        <Text role="heading" variant="heading" fill style={{ paddingVertical: 8 }}>
           {title}
         </Text>
         {action && (

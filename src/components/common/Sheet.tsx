@@ -161,6 +161,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   sheet: {
     backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopStartRadius: RADII.sheet,
     borderTopEndRadius: RADII.sheet,
   },

@@ -34,7 +34,7 @@ export function StatTile({ label, value, isOnHeader }: StatTileProps): ReactNode
 const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: '22%',
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: RADII.field,

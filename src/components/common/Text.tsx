@@ -1,16 +1,18 @@
-import { Text as GluestackText } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
-import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
-
 import {
-  type ColorName,
-  FONT_FAMILIES,
-  type FontWeight,
-  type Hue,
-  TEXT_VARIANTS,
-  type TextVariant,
-} from '@/theme/tokens';
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { i18n } from '@/i18n';
+import { markTextDirection } from '@/i18n/bidi';
+import type { ColorName, FontWeight, Hue, TextVariant } from '@/theme/tokens';
+import { getFontStyle } from '@/theme/typography';
 import { useColor } from '@/theme/useTheme';
+
+// Text that is already large grows less, as the platforms' own titles do.
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.5 };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -31,17 +33,25 @@ export function Text({
   isNumeric,
   fill,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
-  const { weight: defaultWeight, ...metrics } = TEXT_VARIANTS[variant];
   const baseStyle: TextStyle = {
-    ...metrics,
-    fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
+    ...getFontStyle(i18n.language, variant, weight),
     color: useColor(color),
     // React Native mirrors 'left' in a right-to-left layout, whatever the script of the text.
     textAlign: align ?? 'left',
     fontVariant: isNumeric ? ['tabular-nums'] : undefined,
+    minWidth: 0,
     ...(fill ? { flex: 1 } : { flexShrink: 1 }),
   };
-  return <GluestackText maxFontSizeMultiplier={2} {...props} style={[baseStyle, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      {...props}
+      style={[baseStyle, style]}
+    >
+      {typeof children === 'string' ? markTextDirection(children) : children}
+    </NativeText>
+  );
 }

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 
+import { markTextDirection } from '@/i18n/bidi';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, TEXT_VARIANTS } from '@/theme/tokens';
 import { createStyles, useTheme } from '@/theme/useTheme';
 
@@ -51,6 +52,7 @@ export function TextInput({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={2}
         {...props}
+        placeholder={props.placeholder && markTextDirection(props.placeholder)}
         style={[
           styles.input,
           I18nManager.isRTL && styles.rightAligned,

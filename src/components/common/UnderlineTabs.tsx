@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { QUICK_SPRING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, QUICK_SPRING } from '@/theme/tokens';
 import { createStyles } from '@/theme/useTheme';
 
 import type { ChoiceProps } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Leaves the end of the previous tab in view.
+const SCROLL_MARGIN = 96;
 
 export function UnderlineTabs<Value extends string>({
   options,
@@ -15,9 +18,21 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetByValue, setOffsetByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetByValue[value ?? ''] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
+      animated: false,
+    });
+  }, [selectedOffset]);
+
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -31,6 +46,9 @@ export function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
               style={styles.tab}
             >
               <Text
@@ -61,7 +79,8 @@ const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 8,
     alignItems: 'center',
     justifyContent: 'center',

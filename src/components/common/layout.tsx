@@ -1,4 +1,3 @@
-import { HStack, VStack } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
@@ -29,11 +28,11 @@ function buildViewProps(
 }
 
 export function Row(props: StackProps): ReactNode {
-  return <HStack {...buildViewProps({ align: 'center', ...props }, 'row')} />;
+  return <View {...buildViewProps({ align: 'center', ...props }, 'row')} />;
 }
 
 export function Column(props: StackProps): ReactNode {
-  return <VStack {...buildViewProps(props, 'column')} />;
+  return <View {...buildViewProps(props, 'column')} />;
 }
 
 export function Divider(): ReactNode {

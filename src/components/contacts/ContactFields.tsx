@@ -5,6 +5,7 @@ import { getMemberName } from '@/domain/names';
 import { isCallable } from '@/domain/phoneNumbers';
 import { useFormat } from '@/hooks/useFormat';
 import { useMembers } from '@/hooks/useMembers';
+import { formatEmail } from '@/i18n/emailText';
 import type { ContactWithStatus } from '@/services/contactQueries';
 
 import { ListRow, RowGroup } from '../common';
@@ -29,7 +30,12 @@ export function ContactFields({ contact }: { contact: ContactWithStatus }): Reac
         />
       ))}
       {email && (
-        <ListRow icon="mail-outline" hue="violet" title={email} detail={t('contactFields.email')} />
+        <ListRow
+          icon="mail-outline"
+          hue="violet"
+          title={formatEmail(email)}
+          detail={t('contactFields.email')}
+        />
       )}
       {(address || city || contact.lat !== null) && <ContactAddressRow contact={contact} />}
       {company && (

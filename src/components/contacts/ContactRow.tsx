@@ -96,7 +96,7 @@ function RowSummary({ contact }: { contact: ContactWithStatus }): ReactNode {
             {detail}
           </Text>
         ) : null}
-        <Row gap={8} style={styles.status}>
+        <Row wrap style={styles.status}>
           <CallStatus contact={contact} />
         </Row>
       </Column>
@@ -115,7 +115,7 @@ function CallStatus({ contact }: { contact: ContactWithStatus }): ReactNode {
   return (
     <>
       <Pill hue={OUTCOME_HUES[lastOutcome]} label={t(`outcomes.${lastOutcome}`)} />
-      <Text variant="caption" color="textMuted" numberOfLines={1} fill>
+      <Text variant="caption" color="textMuted">
         {formatRelativeDay(lastCalledAt)}
       </Text>
     </>
@@ -126,5 +126,5 @@ const useStyles = createStyles(({ colors, hues }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingEnd: 12 },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   selected: { borderColor: colors.primaryText, backgroundColor: hues.blue.tint },
-  status: { marginTop: 4 },
+  status: { marginTop: 4, columnGap: 8, rowGap: 2 },
 }));

@@ -9,6 +9,7 @@ import { useMembers } from '@/hooks/useMembers';
 import { useSession } from '@/hooks/useSession';
 import { getActivityDetails, getActivityTitle } from '@/i18n/activityText';
 import { getActivityHue } from '@/theme/hues';
+import { RADII } from '@/theme/tokens';
 import { createStyles } from '@/theme/useTheme';
 
 import { Card, Column, Dot, Row, Text } from '../common';
@@ -60,6 +61,7 @@ export function Timeline({ activities, showsAuthor = true }: TimelineProps): Rea
               </Text>
               {activity.meta.note ? (
                 <Text
+                  variant="secondary"
                   style={styles.note}
                   numberOfLines={activity.type === 'email' ? MAX_EMAIL_LINES : undefined}
                 >
@@ -74,9 +76,15 @@ export function Timeline({ activities, showsAuthor = true }: TimelineProps): Rea
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, hues }) => ({
   marker: { alignItems: 'center', paddingTop: 6, gap: 6 },
   rail: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.border },
   spacing: { paddingBottom: 16 },
-  note: { marginTop: 4 },
+  note: {
+    marginTop: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: hues.slate.tint,
+  },
 }));

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -21,8 +21,13 @@ export function CountdownButton({ onFinish }: { onFinish(): void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const seconds = useCountdown(COUNTDOWN_SECONDS, onFinish);
+  const label = t('dialer.countdown', { seconds: Math.max(seconds, 1) });
   const elapsedRatio = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${100 * elapsedRatio.get()}%` }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   useEffect(() => {
     const targetRatio = (COUNTDOWN_SECONDS - seconds + 1) / COUNTDOWN_SECONDS;
@@ -42,7 +47,7 @@ export function CountdownButton({ onFinish }: { onFinish(): void }): ReactNode {
       <Animated.View style={[styles.fill, fillStyle]} />
       <Icon name="call" size={18} color="onFill" />
       <Text weight="semibold" color="onFill" isNumeric>
-        {t('dialer.countdown', { seconds: Math.max(seconds, 1) })}
+        {label}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { useOrganizationDate } from '@/hooks/useInvoices';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { searchInvoices } from '@/services/invoiceQueries';
 
-import { Button, Column, EmptyState, QueryView, SkeletonRows } from '../common';
+import { Button, type ButtonProps, Column, EmptyState, QueryView, SkeletonRows } from '../common';
 import { InvoiceRow } from './InvoiceRow';
 
 const PAGE_SIZE = 20;
@@ -21,7 +21,8 @@ export function ContactInvoices({ contactId }: { contactId: string }): ReactNode
     (db) => searchInvoices(db, filter, limit),
     { keepsPreviousData: true },
   );
-  const createAction = {
+  const createAction: ButtonProps = {
+    icon: 'add',
     label: t('invoices.new'),
     onPress: () => router.push(`/invoices/new?contactId=${contactId}`),
   };
@@ -38,7 +39,7 @@ export function ContactInvoices({ contactId }: { contactId: string }): ReactNode
           />
         ) : (
           <Column gap={8}>
-            <Button variant="outline" icon="add" {...createAction} />
+            <Button variant="outline" {...createAction} />
             {invoices.map((invoice) => (
               <InvoiceRow key={invoice.id} invoice={invoice} today={today} />
             ))}

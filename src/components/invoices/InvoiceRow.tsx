@@ -37,15 +37,15 @@ export function InvoiceRow({ invoice, today }: InvoiceProps): ReactNode {
       <Row gap={12}>
         <Avatar recordId={invoice.contactId} name={name} />
         <Column fill>
-          <Row gap={8}>
-            <Text weight="semibold" numberOfLines={1} fill>
+          <Row wrap justify="space-between" style={{ columnGap: 8 }}>
+            <Text weight="semibold" numberOfLines={1}>
               {name}
             </Text>
             <Text weight="heavy" color={invoice.voidedAt ? 'textMuted' : 'textPrimary'} isNumeric>
               {formatMoney(invoice.totalMinor)}
             </Text>
           </Row>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary">
             {[getInvoiceTitle(t, invoice), dateLabel].join(' · ')}
           </Text>
           <Row wrap gap={4} justify="space-between" style={{ marginTop: 4 }}>

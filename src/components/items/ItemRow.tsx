@@ -19,16 +19,18 @@ export function ItemRow({ item, onPress }: { item: Item; onPress(): void }): Rea
       <Row gap={12}>
         <IconTile icon="cube-outline" hue={getAvatarHue(item.id)} size={44} />
         <Column fill>
-          <Text weight="semibold" numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Row wrap justify="space-between" style={{ columnGap: 8 }}>
+            <Text weight="semibold" numberOfLines={2}>
+              {item.name}
+            </Text>
+            <Text weight="heavy" isNumeric>
+              {formatMoney(item.unitPriceMinor)}
+            </Text>
+          </Row>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {[item.sku, taxLabel].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <Text weight="heavy" isNumeric>
-          {formatMoney(item.unitPriceMinor)}
-        </Text>
       </Row>
     </Card>
   );

@@ -23,10 +23,10 @@ export function ListCard({ list }: { list: ContactListWithCount }): ReactNode {
           <Text weight="semibold" numberOfLines={2}>
             {list.name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {describeList(list)}
           </Text>
-          <Row gap={8} style={{ marginTop: 4 }}>
+          <Row gap={8} wrap style={{ marginTop: 4 }}>
             <Pill hue={LIST_ICONS[list.kind].hue} label={t(`listKinds.${list.kind}`)} />
             <Text variant="caption" color="textMuted" isNumeric>
               {t('contacts.count', { count: list.contactCount })}

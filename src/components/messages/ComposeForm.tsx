@@ -15,6 +15,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
 import { useSendAction } from '@/hooks/useMessages';
 import { useAccount } from '@/hooks/useSession';
+import { formatEmail } from '@/i18n/emailText';
 import { sendMessage } from '@/services/messages';
 import { getTemplateMessage } from '@/services/messages/content';
 
@@ -76,7 +77,7 @@ export function ComposeForm({ title, contact, isEmail }: ComposeFormProps): Reac
         <ListRow
           leading={<Avatar recordId={contact.id} name={name} />}
           title={name}
-          detail={isEmail ? contact.email : formatPhone(phone)}
+          detail={isEmail ? formatEmail(contact.email ?? '') : formatPhone(phone)}
         />
       </RowGroup>
       {isEmail && <UnsubscribedNotice email={contact.email ?? ''} />}

@@ -5,7 +5,7 @@ import { getMemberName } from '@/domain/names';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAccount } from '@/hooks/useSession';
 
-import { Avatar, Card, Column, IconButton, Row, Sheet, Text } from '../common';
+import { Avatar, Card, Column, IconButton, Pill, Row, Sheet, Text } from '../common';
 import { MemberNameForm } from './MemberNameForm';
 
 export function ProfileCard(): ReactNode {
@@ -13,21 +13,23 @@ export function ProfileCard(): ReactNode {
   const { member, organization } = useAccount();
   const sheet = useDisclosure();
   return (
-    <Card>
+    <Card padding={12}>
       <Row gap={12}>
         <Avatar recordId={member.id} name={getMemberName(member)} size={56} isSolid />
         <Column fill>
           <Text variant="heading" numberOfLines={2}>
             {getMemberName(member)}
           </Text>
-          <Text
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={2}
-          >{`${t(`roles.${member.role}`)} · ${organization.name}`}</Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {organization.name}
+          </Text>
+
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
             {member.email}
           </Text>
+          <Row style={{ marginTop: 4 }}>
+            <Pill hue="blue" label={t(`roles.${member.role}`)} />
+          </Row>
         </Column>
         <IconButton
           icon="create-outline"

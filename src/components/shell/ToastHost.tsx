@@ -38,7 +38,7 @@ function ToastCard({
   return (
     <View role="status" style={styles.card} pointerEvents={action ? 'auto' : 'none'}>
       <Icon name={icon} size={22} color={hue} />
-      <Text weight="semibold" style={styles.message}>
+      <Text weight="semibold" numberOfLines={4} style={styles.message}>
         {text1}
       </Text>
       {action && <Button variant="link" label={action.label} onPress={runAction} />}

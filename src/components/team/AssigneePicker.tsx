@@ -4,8 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '@/db/schema';
 import { countRoundRobinShare } from '@/domain/team';
 import { useCurrentMembers } from '@/hooks/useTeam';
+import { formatEmail } from '@/i18n/emailText';
 
-import { Avatar, CheckMark, ListRow, RowGroup, Section, Text, Touchable } from '../common';
+import {
+  Avatar,
+  CheckMark,
+  ListRow,
+  RowGroup,
+  Section,
+  SkeletonRows,
+  Text,
+  Touchable,
+} from '../common';
 import { useMemberLabel } from './useMemberLabel';
 
 interface AssigneePickerProps {
@@ -44,6 +54,8 @@ export function AssigneePicker({ contactCount, repIds, onChange }: AssigneePicke
     );
   }
 
+  // The list always holds the manager, so it is empty only while it loads.
+  if (members.length === 0) return <SkeletonRows rowCount={3} />;
   return (
     <Section
       title={t('assignment.repsSection')}
@@ -59,7 +71,7 @@ export function AssigneePicker({ contactCount, repIds, onChange }: AssigneePicke
           >
             <ListRow
               leading={<Avatar recordId={member.id} name={member.name} size={40} />}
-              title={getMemberLabel(member)}
+              title={member.name ? getMemberLabel(member) : formatEmail(member.email)}
               detail={getDetail(member)}
               trailing={<CheckMark isChecked={repIds.includes(member.id)} />}
             />

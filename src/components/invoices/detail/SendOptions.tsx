@@ -6,6 +6,7 @@ import { isEmailAddress } from '@/domain/validation';
 import { useAction } from '@/hooks/useAction';
 import { useAccount } from '@/hooks/useSession';
 import { useIsOffline } from '@/hooks/useSync';
+import { formatEmail } from '@/i18n/emailText';
 import { emailInvoice } from '@/services/invoiceEmails';
 import { shareInvoicePdf, sharePayLink } from '@/services/invoiceShares';
 
@@ -32,7 +33,7 @@ export function SendOptions({ invoice, onDone }: InvoicePartProps & { onDone(): 
             <ListRow
               icon="mail-outline"
               hue="violet"
-              title={recipient}
+              title={formatEmail(recipient)}
               detail={t('invoices.emailDetail')}
             />
           </RowGroup>
