@@ -3,11 +3,15 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
-import { type ContactIdentity, getDisplayName } from '@/domain/contacts';
+import { type ContactIdentity, getFullName } from '@/domain/contacts';
 import { TAX_RATE_DIGITS } from '@/domain/invoices';
 import { convertToMajorUnits, getCurrencyDigits } from '@/domain/money';
 import { type CountryCode, formatPhoneNumber } from '@/domain/phoneNumbers';
 import { resolveTimeZone } from '@/domain/timeZones';
+
+import { isolateLeftToRight } from './bidi';
+
+const LATIN_CURRENCY_SYMBOL_PATTERN = /[A-Z]\S*/;
 
 /** A Date, an ISO timestamp, or a `YYYY-MM-DD` calendar date. */
 type DateInput = Date | string;
@@ -73,7 +77,9 @@ function formatCurrency(
       maximumFractionDigits: digits,
     });
   currencyFormats.set(cacheKey, currencyFormat);
-  return currencyFormat.format(convertToMajorUnits(amountMinor, currency));
+  return currencyFormat
+    .format(convertToMajorUnits(amountMinor, currency))
+    .replace(LATIN_CURRENCY_SYMBOL_PATTERN, isolateLeftToRight);
 }
 
 export function createFormatters(
@@ -104,6 +110,10 @@ export function createFormatters(
     return formatDate(date);
   }
 
+  function formatPhone(storedPhone: string): string {
+    return isolateLeftToRight(formatPhoneNumber(storedPhone, country));
+  }
+
   return {
     formatNumber: (value) => value.toLocaleString(locale),
     formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
@@ -128,7 +138,7 @@ export function createFormatters(
       seconds < 60
         ? t('time.aboutSeconds', { seconds: Math.max(seconds, 1) })
         : t('time.aboutMinutes', { minutes: Math.round(seconds / 60) }),
-    formatPhone: (storedPhone) => formatPhoneNumber(storedPhone, country),
-    formatContactName: (contact) => getDisplayName(contact, country),
+    formatPhone,
+    formatContactName: (contact) => getFullName(contact) || formatPhone(contact.phones[0] ?? ''),
   };
 }
