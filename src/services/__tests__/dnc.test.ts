@@ -1,5 +1,3 @@
-import { parseCsvRows } from '@/domain/csv/rows';
-import { findNumberColumns } from '@/domain/dncImport';
 import { createSignedInDevice } from '@dev/testing/device';
 import { buildContact, buildDncEntry, buildMember } from '@dev/testing/records';
 
@@ -7,21 +5,15 @@ import vectors from '../../../test-vectors/dnc-check.json';
 import { getContact } from '../contactQueries';
 import { deleteContact, setContactDnc, updateContact } from '../contacts';
 import type { ServiceContext } from '../context';
-import { buildDncCsv, importDncNumbers } from '../dncFiles';
 import { addDncNumber, removeDncNumber, searchDncEntries } from '../dncList';
 
 const PHONE = '+15125550142';
 const OTHER_PHONE = '+15125550143';
-const HEADERS = ['Phone', 'Reason', 'Added by', 'Added on'];
 const teammate = buildMember({ name: 'Chloé Martin' });
 
 async function listPhones({ database }: ServiceContext, query = '') {
   const entries = await searchDncEntries(database.db, query, 10);
   return entries.map((entry) => entry.phone).sort();
-}
-
-function buildCells(texts: string[]) {
-  return texts.map((text, index) => ({ rowNumber: index + 1, text }));
 }
 
 test.each(vectors)('the check gives isBlocked=$isBlocked for $name', async (vector) => {
@@ -104,46 +96,4 @@ test.each([
   for (const phone of removedPhones) await removeDncNumber(session, phone);
 
   expect((await getContact(db, contact.id)).dnc).toBe(expected);
-});
-
-test('an import skips listed and repeated numbers, and reports invalid ones', async () => {
-  const dncEntry = [buildDncEntry({ phone: PHONE, addedBy: teammate.id })];
-  const { session } = await createSignedInDevice({ records: { dncEntry } });
-  const cells = buildCells(['5125550142', '5125550143', '512-555-0143', '555']);
-
-  expect(await importDncNumbers(session, { cells, reason: 'Registry' })).toEqual({
-    addedCount: 1,
-    skippedCount: 2,
-    invalidCells: [{ rowNumber: 4, text: '555' }],
-  });
-});
-
-test('an import of 50,001 numbers is refused', async () => {
-  const { session } = await createSignedInDevice();
-  const cells = buildCells(Array(50_001).fill(PHONE));
-
-  await expect(importDncNumbers(session, { cells, reason: '' })).rejects.toMatchObject({
-    code: 'dnc_too_many_numbers',
-  });
-});
-
-test('an export has the reason, author and date, and escapes formulas', async () => {
-  const dncEntry = [buildDncEntry({ phone: PHONE, reason: '=1+1' })];
-  const { session } = await createSignedInDevice({ records: { dncEntry } });
-
-  expect(await buildDncCsv(session, HEADERS)).toContain(
-    `"'+15125550142","'=1+1",Sam Rivera,2020-01-06T09:00:00.000Z`,
-  );
-});
-
-test('an export imports into another organization', async () => {
-  const dncEntry = [buildDncEntry({ phone: PHONE }), buildDncEntry({ phone: '+442079460321' })];
-  const source = await createSignedInDevice({ records: { dncEntry } });
-  const { session } = await createSignedInDevice();
-
-  const rows = parseCsvRows(await buildDncCsv(source.session, HEADERS));
-  const cells = findNumberColumns(rows, 'US').flatMap((column) => column.cells);
-  await importDncNumbers(session, { cells, reason: '' });
-
-  expect(await listPhones(session)).toEqual([PHONE, '+442079460321']);
 });

@@ -44,9 +44,8 @@ test('a refused upload shows its reason and can be retried', async () => {
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
 
-test('without camera and microphone permission, nothing can be captured', async () => {
-  setPermissionDenied('camera', true);
-  setPermissionDenied('microphone', true);
+test.each(['camera', 'microphone'])('with the %s denied, nothing can be captured', async (name) => {
+  setPermissionDenied(name, true);
 
   await openPicker();
 

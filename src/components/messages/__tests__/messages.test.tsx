@@ -91,6 +91,16 @@ test('a Do-Not-Call contact has no text composer', async () => {
   expect(screen.queryByRole('button', { name: 'Send text' })).toBeNull();
 });
 
+test('opening the text screen of a Do-Not-Call contact logs a blocked text', async () => {
+  const { api } = await renderApp(`/contacts/${ana.id}/text`, {
+    records: { contact: [{ ...ana, dnc: true }] },
+  });
+
+  await waitFor(() =>
+    expect(api.getRecords('activity')).toMatchObject([{ type: 'sms', meta: { blocked: true } }]),
+  );
+});
+
 test('Pause stops the countdown', async () => {
   const { getBodies } = await startBulkText();
 
