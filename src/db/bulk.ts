@@ -21,8 +21,12 @@ export async function replaceRows(
   );
   const names = columns.map((column) => `"${column.name}"`).join(', ');
   const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  // Without MATERIALIZED, json_each serializes the whole tuple again for each column.
   await db.run(
     sql`INSERT OR REPLACE INTO ${table} (${sql.raw(names)})
-        SELECT ${sql.raw(values)} FROM json_each(${JSON.stringify(tuples)})`,
+        WITH tuples AS MATERIALIZED (
+          SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(tuples)})
+        )
+        SELECT ${sql.raw(values)} FROM tuples`,
   );
 }

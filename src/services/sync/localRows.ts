@@ -15,8 +15,9 @@ export type RowChange = Pick<
 
 export function saveRows(db: Db, entity: Entity, rows: readonly object[]): Promise<void> {
   const { deriveColumns } = entity;
+  // Object.assign is several times faster than a second spread, which matters in a full download.
   const completeRows = deriveColumns
-    ? rows.map((row) => ({ ...row, ...deriveColumns(row as Record<string, unknown>) }))
+    ? rows.map((row) => Object.assign({}, row, deriveColumns(row as Record<string, unknown>)))
     : rows;
   return replaceRows(db, entity.table, completeRows);
 }
