@@ -4,7 +4,7 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from flask_mail import Mail
 from flask_socketio import SocketIO
-from socketio import RedisManager
+from socketio import RedisManager  # type: ignore[import-untyped]  # It publishes no stubs.
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from callstride.core.application import Application

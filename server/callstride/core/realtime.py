@@ -26,4 +26,4 @@ def emit_change_event(org_id: UUID) -> None:
 def emit_change_event_to_members(member_ids: Iterable[UUID]) -> None:
     # Socket.IO treats an empty list of rooms as a broadcast to every organization.
     if rooms := [get_member_room(member_id) for member_id in member_ids]:
-        get_socketio().emit("changed", to=rooms)
+        get_socketio().emit("changed", to=rooms)  # type: ignore[arg-type]  # Stubs omit lists.
