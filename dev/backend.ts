@@ -45,7 +45,7 @@ export async function startBackend(portBase: number): Promise<Backend> {
   };
 }
 
-async function waitUntilHealthy(url: string): Promise<void> {
+export async function waitUntilHealthy(url: string): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const response = await fetch(url).catch(() => null);
