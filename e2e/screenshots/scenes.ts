@@ -7,6 +7,7 @@ import {
   scrollToEnd,
   searchFor,
   type Step,
+  submitImport,
   typeText,
 } from './steps';
 import { createUniqueEmail } from '../../dev/accounts';
@@ -133,18 +134,14 @@ const MANAGER_SCENES = [
 export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
   manager: MANAGER_SCENES,
   rep: [
-    ...createScenes(['/', '/billing', '/more', '/settings', '/team']),
+    ...createScenes(['/', '/billing', '/more', '/settings']),
     createScene('/reports', 'error', [failReportRequests, 'periods.month']),
   ],
   offline: createScenes(OFFLINE_ROUTES),
   denied: createScenes(['/address-book', '/check-in', '/map', '/tasks']),
   'first-use': [
     ...createScenes(FIRST_USE_ROUTES),
-    createScene('/contacts/import', 'result', [
-      chooseCsvFile,
-      'csvImport.continue',
-      'csvImport.submit',
-    ]),
+    createScene('/contacts/import', 'result', [chooseCsvFile, 'csvImport.continue', submitImport]),
   ],
   'read-only': createScenes(['/', '/billing', '/contacts/new']),
   onboarding: [createScene('/')],

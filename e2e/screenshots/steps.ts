@@ -55,3 +55,8 @@ export async function chooseCsvFile(page: Page) {
 export function failReportRequests(page: Page) {
   return page.route(`${API_URL}/reports/**`, (route) => route.fulfill({ status: 500 }));
 }
+
+export async function submitImport(page: Page) {
+  await getControl(page, 'csvImport.submit').click();
+  await getControl(page, 'csvImport.viewContacts').waitFor();
+}

@@ -24,6 +24,8 @@ export async function pushSampleRecords(manager: ApiAccount) {
     contactId,
     type: 'url',
     name: 'Folleto',
+    mimeType: 'text/uri-list',
+    sizeBytes: 0,
     url: 'https://acme.example/folleto',
     createdAt,
   });
