@@ -7,6 +7,7 @@ import { buildStoredPhones } from '@/domain/phoneNumbers';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccount } from '@/hooks/useSession';
+import { formatEmail } from '@/i18n/emailText';
 import { type EntryWithLink, unlinkEntry } from '@/services/addressBook';
 
 import { Avatar, CheckMark, IconButton, ListRow, RowGroup, Touchable } from '../common';
@@ -57,7 +58,7 @@ function EntryCard({ entry, ...rowProps }: EntryCardProps): ReactNode {
   const { formatContactName, formatPhone } = useFormat();
   const name = formatContactName(entry);
   const [phone = ''] = buildStoredPhones(entry.phones, useAccount().organization.country);
-  const phoneOrEmail = getFullName(entry) && (formatPhone(phone) || entry.email);
+  const phoneOrEmail = getFullName(entry) && (formatPhone(phone) || formatEmail(entry.email ?? ''));
   const detail = entry.isContactMissing
     ? t('addressBook.contactMissing')
     : [phoneOrEmail, entry.company].filter(Boolean).join(' · ');

@@ -44,14 +44,16 @@ export function BillingStatusCard({
           </Text>
         </Column>
         <Column gap={4}>
-          <StatusLine
-            icon="people-outline"
-            text={
-              isActive
-                ? t('billing.seatsUsed', { usedCount, count: seatCount })
-                : t('billing.seatsNeeded', { count: usedCount })
-            }
-          />
+          {usedCount > 0 && (
+            <StatusLine
+              icon="people-outline"
+              text={
+                isActive
+                  ? t('billing.seatsUsed', { usedCount, count: seatCount })
+                  : t('billing.seatsNeeded', { count: usedCount })
+              }
+            />
+          )}
           {trialDaysLeft !== null && (
             <StatusLine
               icon="calendar-outline"

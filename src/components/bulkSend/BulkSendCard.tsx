@@ -21,7 +21,7 @@ export function BulkSendCard({ bulkSend }: { bulkSend: BulkProgress }): ReactNod
           <Text weight="semibold" numberOfLines={1}>
             {bulkSend.templateName}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {[bulkSend.listName, formatRelativeDay(bulkSend.createdAt)].join(' · ')}
           </Text>
         </Column>

@@ -5,7 +5,7 @@ import { I18nManager, View } from 'react-native';
 import { type ColorName, type Hue, RADII } from '@/theme/tokens';
 import { useColor, useTheme } from '@/theme/useTheme';
 
-const DIRECTIONAL_ICON_PATTERN = /^(arrow|chevron)-(back|forward|undo)|^log-out/;
+const DIRECTIONAL_ICON_PATTERN = /^(arrow|chevron)-(back|forward|undo)|^(log-out|send)/;
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

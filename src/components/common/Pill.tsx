@@ -57,7 +57,13 @@ export function HeaderPill({
       ]}
     >
       {icon && <Icon name={icon} size={14} color="onHeader" />}
-      <Text variant="secondary" weight="semibold" color="onHeader" numberOfLines={1}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color="onHeader"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color="onHeader" />}

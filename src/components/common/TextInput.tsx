@@ -56,6 +56,7 @@ export function TextInput({
         style={[
           styles.input,
           I18nManager.isRTL && styles.rightAligned,
+          props.inputMode === 'tel' && styles.phoneNumber,
           isOnHeader && styles.headerText,
           props.multiline && styles.multiline,
         ]}
@@ -106,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   rightAligned: { textAlign: 'right' },
+  phoneNumber: { writingDirection: 'ltr' },
   headerText: { color: colors.onHeader },
   multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 }));

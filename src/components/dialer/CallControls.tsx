@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { useFinishedCall } from '@/hooks/useFinishedCall';
@@ -12,6 +12,9 @@ import { cancelCountdown, showOutcomeSheet } from '@/stores/call';
 
 import { Button, IconButton, Row } from '../common';
 import { CountdownButton } from './CountdownButton';
+
+const SECONDARY_BUTTON_WIDTH = 122;
+const MIN_SKIP_LABEL_SCREEN_WIDTH = 360;
 
 interface CallControlsProps {
   view: DialerView;
@@ -84,12 +87,10 @@ export function CallControls({ view, isSending, onCall }: CallControlsProps): Re
         hue="slate"
         label={t('campaigns.pause')}
         isDisabled={isDisabled}
-        style={styles.pause}
+        style={styles.iconButton}
         onPress={() => changeStatus(true)}
       />
-      <Button
-        variant="outline"
-        label={t('dialer.skip')}
+      <SkipButton
         isDisabled={isDisabled}
         onPress={() => skip.run({ campaignId, contactId: contact.id })}
       />
@@ -105,6 +106,24 @@ export function CallControls({ view, isSending, onCall }: CallControlsProps): Re
   );
 }
 
+/** Shows only an icon where its label would crowd the call button. */
+function SkipButton(props: { isDisabled: boolean; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t('dialer.skip');
+  if (width / fontScale >= MIN_SKIP_LABEL_SCREEN_WIDTH)
+    return <Button variant="outline" label={label} {...props} />;
+  return (
+    <IconButton
+      icon="play-skip-forward"
+      hue="slate"
+      label={label}
+      style={styles.iconButton}
+      {...props}
+    />
+  );
+}
+
 function ControlRow({
   secondary,
   children,
@@ -112,10 +131,11 @@ function ControlRow({
   secondary?: { label: string; onPress(): void };
   children: ReactNode;
 }): ReactNode {
+  const secondaryWidth = SECONDARY_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row gap={8} align="stretch" style={styles.row}>
       {secondary && (
-        <Row style={styles.secondary}>
+        <Row style={{ width: secondaryWidth, maxWidth: '45%' }}>
           <Button variant="outline" fill {...secondary} />
         </Row>
       )}
@@ -126,6 +146,5 @@ function ControlRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 58 },
-  secondary: { width: 122 },
-  pause: { width: 48, height: 'auto' },
+  iconButton: { width: 48, height: 'auto' },
 });

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADII } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { Column, Icon, Row, Text, type Tile, Touchable } from '../common';
 
+const MIN_CHOICE_WIDTH = 136;
+
 export type Choice = Tile & { detail?: string };
 
-/** Two columns of large tinted buttons, for one-handed use. */
+/** Two columns of large tinted buttons, for one-handed use. Large text gets one column. */
 export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
   const { hues } = useTheme();
+  const flexBasis = MIN_CHOICE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap={8} align="stretch">
       {choices.map(({ label, detail, icon, hue, onPress }) => (
@@ -21,7 +24,7 @@ export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
           onPress={onPress}
           style={[
             styles.button,
-            { backgroundColor: hues[hue].tint, borderColor: hues[hue].border },
+            { flexBasis, backgroundColor: hues[hue].tint, borderColor: hues[hue].border },
           ]}
         >
           <Icon name={icon} size={22} color={hue} />
@@ -43,8 +46,9 @@ export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
 
 const styles = StyleSheet.create({
   button: {
-    flexBasis: '45%',
+    minWidth: '45%',
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

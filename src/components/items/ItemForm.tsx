@@ -9,6 +9,7 @@ import { buildItemFormValues, buildItemSchema } from '@/domain/moneyForms';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useInputFormat } from '@/hooks/useInvoices';
+import { useAccount } from '@/hooks/useSession';
 import { deleteItem, saveItem } from '@/services/items';
 
 import { ConfirmDialog, HeaderButton } from '../common';
@@ -19,6 +20,7 @@ import { NumberField } from './NumberField';
 export function ItemForm({ item }: { item: Item | null }): ReactNode {
   const { t } = useTranslation();
   const format = useInputFormat();
+  const { isReadOnly } = useAccount();
   // Comparing with the version that was opened preserves edits that sync in meanwhile.
   const [openedItem] = useState(item);
   const { control, formState, handleSubmit } = useForm({
@@ -42,6 +44,7 @@ export function ItemForm({ item }: { item: Item | null }): ReactNode {
           <HeaderButton
             icon="trash-outline"
             label={t('items.delete')}
+            isDisabled={isReadOnly}
             onPress={deleteDialog.open}
           />
         )

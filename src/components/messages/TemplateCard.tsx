@@ -21,7 +21,7 @@ export function TemplateCard({ template, values, onPress }: TemplateCardProps): 
         <ChannelIcon channel={template.channel} />
         <Column fill gap={2}>
           <Row gap={4}>
-            <Text weight="semibold" numberOfLines={1} fill>
+            <Text weight="semibold" numberOfLines={2} fill>
               {template.name}
             </Text>
             {template.mediaId !== null && <Icon name="attach" size={16} color="textMuted" />}

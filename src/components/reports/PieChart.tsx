@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { type Slice, sumCounts } from '@/domain/reports';
@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Hue } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { Column, Row, Text } from '../common';
+import { Column, Dot, Row, Text } from '../common';
 
 const SIZE = 136;
 const RING_WIDTH = 23;
@@ -15,6 +15,7 @@ const CENTER = SIZE / 2;
 const RADIUS = (SIZE - RING_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP_LENGTH = 3;
+const MIN_LEGEND_WIDTH = 150;
 
 export interface ChartSlice extends Slice {
   label: string;
@@ -26,6 +27,7 @@ export interface ChartSlice extends Slice {
 /** A ring with its total in the center, and a legend that gives each count. */
 export function PieChart({ slices, unit }: { slices: ChartSlice[]; unit: string }): ReactNode {
   const { hues } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatNumber } = useFormat();
   return (
     <Row wrap gap={20} justify="center">
@@ -65,7 +67,11 @@ export function PieChart({ slices, unit }: { slices: ChartSlice[]; unit: string 
           </Text>
         </Column>
       </View>
-      <Column role="list" gap={slices.length > 5 ? 6 : 10} style={styles.legend}>
+      <Column
+        role="list"
+        gap={slices.length > 5 ? 6 : 10}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_LEGEND_WIDTH * fontScale }}
+      >
         {slices.map(({ key, hue, label, count }) => (
           <Row
             key={key}
@@ -74,7 +80,7 @@ export function PieChart({ slices, unit }: { slices: ChartSlice[]; unit: string 
             aria-label={`${label}: ${formatNumber(count)}`}
             gap={8}
           >
-            <View style={[styles.swatch, { backgroundColor: hues[hue].fill }]} />
+            <Dot hue={hue} size={10} />
             <Text color="textSecondary" fill>
               {label}
             </Text>
@@ -96,6 +102,4 @@ function getArcLength(share: number): number {
 
 const styles = StyleSheet.create({
   total: { position: 'absolute', top: 0, bottom: 0, start: RING_WIDTH, end: RING_WIDTH },
-  legend: { flexGrow: 1, flexBasis: 150 },
-  swatch: { width: 10, height: 10, borderRadius: 5 },
 });

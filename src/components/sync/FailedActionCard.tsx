@@ -15,7 +15,20 @@ import {
 import { Button, Card, Column, ConfirmDialog, Notice, Row, Text } from '../common';
 
 // Payload fields that hold text the user typed, which Discard would otherwise remove unseen.
-const TYPED_TEXT_FIELDS = ['name', 'title', 'notes', 'note', 'body'];
+const TYPED_TEXT_FIELDS = [
+  'name',
+  'title',
+  'firstName',
+  'lastName',
+  'company',
+  'phones',
+  'email',
+  'address',
+  'city',
+  'notes',
+  'note',
+  'body',
+];
 
 export function FailedActionCard({ failedAction }: { failedAction: FailedAction }): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +46,7 @@ export function FailedActionCard({ failedAction }: { failedAction: FailedAction 
     .filter(Boolean)
     .join(' · ');
   const typedText = [activity?.meta?.note, ...TYPED_TEXT_FIELDS.map((name) => op.payload[name])]
+    .flat()
     .filter(Boolean)
     .join('\n');
   return (

@@ -9,6 +9,7 @@ import { pickChangedFields } from '@/domain/collections';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useAccount } from '@/hooks/useSession';
 import { findTask, type TaskWithContact } from '@/services/taskQueries';
 import { deleteTask, updateTask } from '@/services/tasks';
 
@@ -25,6 +26,7 @@ export default function TaskScreen(): ReactNode {
 
 function TaskEditor({ task }: { task: TaskWithContact }): ReactNode {
   const { t } = useTranslation();
+  const { isReadOnly } = useAccount();
   const deleteDialog = useDisclosure();
   const saveTask = useAction(updateTask, {
     successMessage: t('tasks.saved'),
@@ -40,7 +42,12 @@ function TaskEditor({ task }: { task: TaskWithContact }): ReactNode {
       task={task}
       isSaving={saveTask.isPending || removeTask.isPending}
       headerActions={
-        <HeaderButton icon="trash-outline" label={t('tasks.delete')} onPress={deleteDialog.open} />
+        <HeaderButton
+          icon="trash-outline"
+          label={t('tasks.delete')}
+          isDisabled={isReadOnly}
+          onPress={deleteDialog.open}
+        />
       }
       onSave={(details, initialDetails) =>
         saveTask.run({ taskId: task.id, fields: pickChangedFields(initialDetails, details) })
