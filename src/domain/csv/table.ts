@@ -24,6 +24,8 @@ interface SourceRow {
 }
 
 const HEADER_SEARCH_ROW_COUNT = 30;
+// A label, a date or a count. One number is not sufficient, because "Studio 54" is a name.
+const SUMMARY_PATTERN = /[:©*]|--|\d\D+\d|\d \p{Ll}/u;
 const TOTAL_WORDS = parseKeywords(
   'total, totals, grand total, sum, count, summe, gesamt, totale, कुल, 合计, 总计, 合計, المجموع',
 );
@@ -117,5 +119,5 @@ function isSummaryRow(row: SourceRow): boolean {
   if (figures.some((figure) => /\p{L}/u.test(figure))) return false;
   if (TOTAL_WORDS.includes(normalizeKeyword(label))) return true;
   const isLoneFirstCell = figures.length === 0 && row.cells[0]?.trim() === label;
-  return isLoneFirstCell && !hasContactValue(row) && /[\d:©*]|--| - /.test(label);
+  return isLoneFirstCell && !hasContactValue(row) && SUMMARY_PATTERN.test(label);
 }
