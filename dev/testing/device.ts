@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { EventEmitter } from 'node:events';
 
 import { getEntity } from '@/db/entities';
@@ -27,6 +28,11 @@ export interface TestDevice {
   /** Emits the events that the server would send over the socket. */
   socket: EventEmitter;
 }
+
+const openSessions: Session[] = [];
+
+// After a failed sync, the engine's retry timer would outlive the test.
+afterEach(() => openSessions.splice(0).forEach(({ syncEngine }) => syncEngine.stop()));
 
 /** Creates a signed-out phone with fake gateways, real SQL and an in-memory API. */
 export function createDevice(options: DeviceOptions = {}): TestDevice {
@@ -58,6 +64,7 @@ export async function createSignedInDevice(
     email: 'sam@acme.example',
     code: VALID_CODE,
   });
+  openSessions.push(session);
   await pullChanges(session);
   return {
     ...device,
