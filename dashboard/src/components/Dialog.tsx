@@ -1,5 +1,5 @@
 import { Dialog as RadixDialog } from 'radix-ui';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoClose } from 'react-icons/io5';
 
@@ -11,6 +11,8 @@ interface DialogProps {
   description?: string;
   variant?: 'modal' | 'side-panel';
   children?: ReactNode;
+  /** Takes the focus on close. Needed if the opener unmounts, as a menu item does. */
+  returnFocusRef?: RefObject<HTMLElement | null>;
   onClose(): void;
 }
 
@@ -20,6 +22,7 @@ export function Dialog({
   description,
   variant = 'modal',
   children,
+  returnFocusRef,
   onClose,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function Dialog({
         <RadixDialog.Overlay className="backdrop" />
         <RadixDialog.Content
           className={`${variant} stack`}
-          onCloseAutoFocus={() => openerElement?.focus()}
+          onCloseAutoFocus={() => (returnFocusRef?.current ?? openerElement)?.focus()}
         >
           <div className="dialog-header">
             <RadixDialog.Title>{title}</RadixDialog.Title>

@@ -16,17 +16,20 @@ export function Pagination({
   const pageNumber = pageIndex + 1;
 
   function openPage(targetNumber: number): void {
-    updateParams({ page: String(Math.min(targetNumber, pageCount)) });
+    const clampedNumber = Math.max(1, Math.min(targetNumber, pageCount));
+    if (clampedNumber === pageNumber) return;
+    updateParams({ page: String(clampedNumber) });
     scrollTo(0, 0);
   }
 
+  // A button with the disabled attribute would lose the keyboard focus on the first or last page.
   return (
     <div className="row">
       <small className="fill">{t('dashboard.pagePosition', { pageNumber, pageCount })}</small>
-      <Button disabled={pageNumber <= 1} onClick={() => openPage(pageNumber - 1)}>
+      <Button aria-disabled={pageNumber <= 1} onClick={() => openPage(pageNumber - 1)}>
         {t('dashboard.previousPage')}
       </Button>
-      <Button disabled={pageNumber >= pageCount} onClick={() => openPage(pageNumber + 1)}>
+      <Button aria-disabled={pageNumber >= pageCount} onClick={() => openPage(pageNumber + 1)}>
         {t('dashboard.nextPage')}
       </Button>
     </div>

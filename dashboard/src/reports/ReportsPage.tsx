@@ -5,6 +5,7 @@ import type { Period } from '@/domain/periods';
 import {
   buildActivitySlices,
   buildOutcomeSlices,
+  getProductivityRatio,
   rankByProductivity,
   type RepFigures,
 } from '@/domain/reports';
@@ -80,6 +81,7 @@ export default function ReportsPage(): ReactNode {
 
 function ProductivityCard({ period, reps }: { period: Period; reps: RepFigures[] }): ReactNode {
   const { t } = useTranslation();
+  const { formatPercent } = useFormat();
   const title = t('reports.productivity');
   const columns = [...useRepColumns(), ...useProductivityColumns<RepFigures>()];
   const csvRows = [
@@ -90,15 +92,20 @@ function ProductivityCard({ period, reps }: { period: Period; reps: RepFigures[]
       t('checkIns.title'),
       t('dashboard.assignedColumn'),
       t('dashboard.workedColumn'),
+      title,
     ],
-    ...reps.map((rep) => [
-      rep.name,
-      rep.callCount,
-      rep.connectedCount,
-      rep.checkInCount,
-      rep.assignedCount,
-      rep.workedCount,
-    ]),
+    ...reps.map((rep) => {
+      const ratio = getProductivityRatio(rep);
+      return [
+        rep.name,
+        rep.callCount,
+        rep.connectedCount,
+        rep.checkInCount,
+        rep.assignedCount,
+        rep.workedCount,
+        ratio === null ? '' : formatPercent(ratio),
+      ];
+    }),
   ];
   return (
     <Card

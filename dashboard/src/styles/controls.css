@@ -11,14 +11,15 @@
   svg {
     font-size: 19px;
   }
-  &:disabled {
+  &:disabled,
+  &[aria-disabled='true'] {
     opacity: 0.45;
     cursor: default;
   }
 }
 .button {
   padding: 0 16px;
-  &:hover:not(:disabled) {
+  &:hover:not(:disabled, [aria-disabled='true']) {
     filter: brightness(0.94);
   }
   &.primary {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { DropdownMenu } from 'radix-ui';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoEllipsisHorizontal } from 'react-icons/io5';
 import { toast } from 'sonner';
@@ -27,14 +27,15 @@ export function MemberMenu({
   const { t, i18n } = useTranslation();
   const { formatDateTime } = useFormat();
   const session = useSession();
-  const [dialog, setDialog] = useState<'remove' | 'promote' | null>(null);
+  const [dialog, setDialog] = useState<'remove' | 'promote' | 'revoke' | null>(null);
+  const triggerRef = useRef<HTMLButtonElement>(null);
   const name = getMemberName(member);
   const path = { member_id: member.id };
   const closeDialog = (): void => setDialog(null);
-  const showError = (error: unknown): unknown => toast.error(translateError(t, error));
+  const dialogProps = { returnFocusRef: triggerRef, onClose: closeDialog };
   const mailOptions = {
     onSuccess: () => toast.success(t('team.invitationSent')),
-    onError: showError,
+    onError: (error: unknown) => toast.error(translateError(t, error)),
   };
 
   const remove = useMutation({
@@ -47,7 +48,7 @@ export function MemberMenu({
   });
   const revoke = useMutation({
     mutationFn: () => api.request('delete', '/team/invitations/{member_id}', { path }),
-    onError: showError,
+    onSuccess: closeDialog,
   });
   const resend = useMutation({
     mutationFn: () => api.request('post', '/team/invitations/{member_id}/resend', { path }),
@@ -62,7 +63,7 @@ export function MemberMenu({
   const itemsByStatus: Record<MemberStatus, MenuItem[]> = {
     invited: [
       { label: t('team.resend'), onSelect: resend.mutate },
-      { label: t('team.revoke'), onSelect: revoke.mutate },
+      { label: t('team.revoke'), onSelect: () => setDialog('revoke') },
     ],
     active: [
       ...(member.role === 'rep' ? [promoteItem] : []),
@@ -76,7 +77,11 @@ export function MemberMenu({
     <>
       <DropdownMenu.Root dir={i18n.dir()} modal={false}>
         <DropdownMenu.Trigger asChild>
-          <IconButton icon={IoEllipsisHorizontal} label={t('dashboard.memberActions', { name })} />
+          <IconButton
+            ref={triggerRef}
+            icon={IoEllipsisHorizontal}
+            label={t('dashboard.memberActions', { name })}
+          />
         </DropdownMenu.Trigger>
         <DropdownMenu.Portal>
           <DropdownMenu.Content className="menu" align="end">
@@ -96,7 +101,7 @@ export function MemberMenu({
           isDestructive
           mutation={remove}
           onSubmit={remove.mutate}
-          onClose={closeDialog}
+          {...dialogProps}
         >
           <p className="notice">
             {member.lastSyncedAt
@@ -113,7 +118,18 @@ export function MemberMenu({
           submitLabel={t('team.promote')}
           mutation={promote}
           onSubmit={promote.mutate}
-          onClose={closeDialog}
+          {...dialogProps}
+        />
+      )}
+      {dialog === 'revoke' && (
+        <FormDialog
+          title={t('team.revokeTitle')}
+          description={t('team.revokeMessage', { email: member.email })}
+          submitLabel={t('team.revokeConfirm')}
+          isDestructive
+          mutation={revoke}
+          onSubmit={revoke.mutate}
+          {...dialogProps}
         />
       )}
     </>
