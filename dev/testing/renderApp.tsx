@@ -12,6 +12,8 @@ import { SystemOverlays } from '../gateways/SystemOverlays';
 
 const CLOCK_STEP_MS = 100;
 
+afterEach(() => useSessionStore.getState().session?.syncEngine.stop());
+
 /** Renders the real routes on `device`, under fake timers. */
 export async function launchApp({ gateways }: TestDevice, initialUrl = '/'): Promise<void> {
   await sqlJsModule;
