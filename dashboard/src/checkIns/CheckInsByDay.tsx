@@ -43,7 +43,9 @@ function CheckInRow({ checkIn }: { checkIn: CheckInEntry }): ReactNode {
         detail={formatTime(checkIn.at, timeZone)}
       />
       <div>
-        <strong>{formatCheckInAddress(t, checkIn)}</strong>
+        <strong>
+          <bdi>{formatCheckInAddress(t, checkIn)}</bdi>
+        </strong>
         <small className="truncate">
           {t('checkIns.accuracy', { distance: formatDistance(t, checkIn.accuracyM, country) })}
         </small>

@@ -49,7 +49,9 @@ export function MemberTable({ members }: { members: TeamMember[] }): ReactNode {
         if (!lastCheckIn) return '—';
         return (
           <div className="identity">
-            <span className="truncate">{formatCheckInAddress(t, lastCheckIn)}</span>
+            <span className="truncate">
+              <bdi>{formatCheckInAddress(t, lastCheckIn)}</bdi>
+            </span>
             <small>{formatDateTime(lastCheckIn.at)}</small>
           </div>
         );
