@@ -16,7 +16,7 @@ import { Card } from '../components/Page';
 import { EmptyState } from '../components/states';
 import { useFormat, useSession } from '../hooks/useSession';
 
-type LabelledBucket = Required<FinanceBucket> & { label: string };
+type LabelledBucket = FinanceBucket & { label: string; invoicedMinor: number; paidMinor: number };
 
 const AXIS_PROPS = {
   axisLine: false,
