@@ -10,8 +10,8 @@ export function getControl(page: Page, key: string) {
     .filter(([pluralKey]) => pluralKey === key || pluralKey.startsWith(`${key}_`))
     .map(([, text]) => buildTextPattern(text));
   if (patterns.length === 0) throw new Error(`No translation for key=${key}`);
-  // Arabic text can start with a direction mark, and the name of a picker is "label: value".
-  const name = new RegExp(`^\u200F?(${patterns.join('|')})(:.*)?$`);
+  // Arabic text can start with direction marks, and the name of a picker is "label: value".
+  const name = new RegExp(`^\u200F*(${patterns.join('|')})(:.*)?$`);
   return CONTROL_ROLES.map((role) => page.getByRole(role, { name }))
     .reduce((controls, control) => controls.or(control))
     .or(page.getByRole('button').filter({ has: page.getByText(name) }))

@@ -8,7 +8,17 @@ import { useMembers } from '@/hooks/useMembers';
 import { useSession } from '@/hooks/useSession';
 import type { CampaignOverview } from '@/services/campaignQueries';
 
-import { Card, Column, IconTile, Pill, ProgressBar, Row, Text, Touchable } from '../common';
+import {
+  Card,
+  Column,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Row,
+  Text,
+  TitleRow,
+  Touchable,
+} from '../common';
 import { MODE_TILES, STATUS_HUES } from './appearance';
 import { ResumeButton } from './ResumeButton';
 
@@ -37,14 +47,11 @@ export function CampaignCard({ campaign, hasStatus }: CampaignCardProps): ReactN
         <Row gap={12}>
           <IconTile {...MODE_TILES[mode]} size={44} />
           <Column fill>
-            <Row wrap justify="space-between" style={{ columnGap: 8 }}>
-              <Text weight="semibold" numberOfLines={2}>
-                {name}
-              </Text>
+            <TitleRow title={name}>
               {hasStatus && (
                 <Pill label={t(`campaignStatuses.${status}`)} hue={STATUS_HUES[status]} />
               )}
-            </Row>
+            </TitleRow>
             <Text variant="secondary" color="textSecondary">
               {details.filter(Boolean).join(' · ')}
             </Text>

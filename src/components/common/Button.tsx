@@ -1,6 +1,5 @@
 import { Spinner } from '@gluestack-ui/themed';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADII } from '@/theme/tokens';
 import { createStyles, useColor } from '@/theme/useTheme';
@@ -8,9 +7,7 @@ import { createStyles, useColor } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// Above this text size, the label needs the icon's room.
-const MAX_ICON_FONT_SCALE = 1.3;
+import { useIsTextLarge } from './useIsTextLarge';
 
 const LABEL_COLORS = {
   primary: 'onFill',
@@ -42,7 +39,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const isTextLarge = useWindowDimensions().fontScale > MAX_ICON_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const labelColor = LABEL_COLORS[variant];
   const spinnerColor = useColor(labelColor);
   return (

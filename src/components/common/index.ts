@@ -27,5 +27,6 @@ export * from './StatTile';
 export * from './Text';
 export * from './TextInput';
 export * from './TileGrid';
+export * from './TitleRow';
 export * from './Touchable';
 export * from './UnderlineTabs';

@@ -32,7 +32,7 @@ export function ContactActions({ contact }: { contact: ContactWithStatus }): Rea
         onPress={() => router.push(`/contacts/${contactId}/text`)}
       />
       <HeaderAction
-        label={t('contactFields.email')}
+        label={t('channels.email')}
         icon="mail"
         hue="violet"
         onPress={() => router.push(`/contacts/${contactId}/email`)}

@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 4,

@@ -8,7 +8,7 @@ import { getCustomerName, getInvoiceTitle } from '@/i18n/invoiceText';
 import type { InvoiceWithContact } from '@/services/invoiceQueries';
 import { INVOICE_STATUS_HUES } from '@/theme/invoiceHues';
 
-import { Avatar, Card, Column, Pill, Row, Text } from '../common';
+import { Avatar, Card, Column, Pill, Row, Text, TitleRow } from '../common';
 
 interface InvoiceProps {
   invoice: InvoiceWithContact;
@@ -37,14 +37,11 @@ export function InvoiceRow({ invoice, today }: InvoiceProps): ReactNode {
       <Row gap={12}>
         <Avatar recordId={invoice.contactId} name={name} />
         <Column fill>
-          <Row wrap justify="space-between" style={{ columnGap: 8 }}>
-            <Text weight="semibold" numberOfLines={1}>
-              {name}
-            </Text>
+          <TitleRow title={name}>
             <Text weight="heavy" color={invoice.voidedAt ? 'textMuted' : 'textPrimary'} isNumeric>
               {formatMoney(invoice.totalMinor)}
             </Text>
-          </Row>
+          </TitleRow>
           <Text variant="secondary" color="textSecondary">
             {[getInvoiceTitle(t, invoice), dateLabel].join(' · ')}
           </Text>

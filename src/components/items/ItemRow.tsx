@@ -5,7 +5,7 @@ import type { Item } from '@/db/schema';
 import { useFormat } from '@/hooks/useFormat';
 import { getAvatarHue } from '@/theme/hues';
 
-import { Card, Column, IconTile, Row, Text } from '../common';
+import { Card, Column, IconTile, Row, Text, TitleRow } from '../common';
 
 export function ItemRow({ item, onPress }: { item: Item; onPress(): void }): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +19,11 @@ export function ItemRow({ item, onPress }: { item: Item; onPress(): void }): Rea
       <Row gap={12}>
         <IconTile icon="cube-outline" hue={getAvatarHue(item.id)} size={44} />
         <Column fill>
-          <Row wrap justify="space-between" style={{ columnGap: 8 }}>
-            <Text weight="semibold" numberOfLines={2}>
-              {item.name}
-            </Text>
+          <TitleRow title={item.name}>
             <Text weight="heavy" isNumeric>
               {formatMoney(item.unitPriceMinor)}
             </Text>
-          </Row>
+          </TitleRow>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {[item.sku, taxLabel].filter(Boolean).join(' · ')}
           </Text>

@@ -7,6 +7,7 @@ import { groupByKey } from '@/domain/collections';
 import { getProductivityRatio } from '@/domain/reports';
 import type { TeamMember } from '@/domain/team';
 import { useFormat } from '@/hooks/useFormat';
+import { formatEmail } from '@/i18n/emailText';
 import { formatCheckInAddress } from '@/i18n/locationText';
 import { MEMBER_STATUS_HUES } from '@/theme/memberHues';
 
@@ -71,7 +72,7 @@ function MemberCard({ member }: { member: TeamMember }): ReactNode {
         <Avatar recordId={id} name={member.name} />
         <Column fill gap={2}>
           <Text weight="semibold" numberOfLines={2}>
-            {getMemberLabel(member)}
+            {member.name ? getMemberLabel(member) : formatEmail(member.email)}
           </Text>
           <Row wrap style={{ columnGap: 8 }}>
             <Pill label={t(`memberStatuses.${status}`)} hue={MEMBER_STATUS_HUES[status]} />
