@@ -26,6 +26,10 @@ UPDATE_LAST_CALL = (
 
 
 class ActivityRules(PushRules):
+    def prepare_change(self, change: Change) -> None:
+        # A call dated in the future would remain the contact's latest one until that time.
+        change.current["at"] = min(change.current["at"], self.context.now)
+
     def apply_side_effects(self, changes: Sequence[Change]) -> None:
         """Derive `last_outcome` and `last_called_at` of each called contact."""
         contact_ids = {

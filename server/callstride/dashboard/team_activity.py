@@ -9,6 +9,7 @@ from callstride.campaigns.models import Campaign
 from callstride.check_ins.entities import CHECK_IN
 from callstride.check_ins.models import CheckIn
 from callstride.contacts.models import Contact
+from callstride.contacts.names import DISPLAY_NAME
 from callstride.core.database import db
 from callstride.dashboard.schemas import (
     ActivityFeed,
@@ -24,10 +25,7 @@ FEED_LENGTH = 30
 MAX_CAMPAIGN_COUNT = 50
 MAX_CHECK_IN_COUNT = 1000
 
-FULL_NAME = sa.func.trim(Contact.first_name + " " + Contact.last_name)
-CONTACT_NAME = sa.func.coalesce(sa.func.nullif(FULL_NAME, ""), Contact.phones[1]).label(
-    "contact_name"
-)
+CONTACT_NAME = DISPLAY_NAME.label("contact_name")
 
 
 def get_activity_feed(manager: Member) -> ActivityFeed:

@@ -8,6 +8,7 @@ import sqlalchemy as sa
 from blinker import Signal
 
 from callstride.contacts.models import Contact
+from callstride.contacts.names import DISPLAY_NAME
 from callstride.core.bulk import match_ids
 from callstride.core.config import get_settings
 from callstride.core.database import db
@@ -66,8 +67,8 @@ def _finalize_invoices(invoices: Sequence[Invoice]) -> None:
 
 
 def _copy_customer_details(invoice: Invoice, contact: Contact) -> None:
-    full_name = f"{contact.first_name} {contact.last_name}".strip()
-    invoice.customer_name = full_name or next(iter(contact.phones), "")
+    name_query = sa.select(DISPLAY_NAME).where(Contact.id == contact.id)
+    invoice.customer_name = db.session.scalar(name_query) or ""
     address = contact.address or ""
     city = None if f", {contact.city}" in address else contact.city
     invoice.customer_address = "\n".join(filter(None, [contact.company, address, city]))

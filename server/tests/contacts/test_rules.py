@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from callstride.contacts.models import Contact
+from callstride.core.clock import get_current_time
 from tests.factories import ContactFactory
 from tests.helpers import build_create_contact_op, build_op, get_row, push_ops
 
@@ -70,5 +71,16 @@ def test_last_outcome_follows_call_time_not_arrival_order(client, rep):
     for outcome, at in [("connected", "2027-01-05T10:00:00Z"), ("busy", "2027-01-04T10:00:00Z")]:
         op = build_op("activity", type="call", contactId=contact.id, outcome=outcome, at=at)
         push_ops(client, rep, [op])
+
+    assert get_row(Contact, contact.id).last_outcome == "connected"
+
+
+def test_call_dated_in_the_future_does_not_outrank_later_calls(client, rep):
+    contact = ContactFactory(owner=rep)
+    call = {"type": "call", "contactId": contact.id}
+    push_ops(client, rep, [build_op("activity", **call, outcome="busy", at="2199-01-01T00:00:00Z")])
+    now = get_current_time().isoformat()
+
+    push_ops(client, rep, [build_op("activity", **call, outcome="connected", at=now)])
 
     assert get_row(Contact, contact.id).last_outcome == "connected"

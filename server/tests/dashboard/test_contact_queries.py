@@ -55,9 +55,14 @@ def test_export_flags_a_contact_whose_number_is_listed(get_json, manager):
     assert {row["firstName"]: row["dnc"] for row in contacts} == {"ben": False, "Chloé": True}
 
 
-def test_feed_names_the_contact_of_an_activity(get_json, rep):
-    ActivityFactory(owner=rep, contact_id=ContactFactory(owner=rep).id)
+@pytest.mark.parametrize(
+    ("first_name", "last_name", "expected_name"),
+    [("Maya", "Alvarez", "Maya Alvarez"), ("太郎", "田中", "田中 太郎")],
+)
+def test_feed_names_the_contact_of_an_activity(get_json, rep, first_name, last_name, expected_name):
+    contact = ContactFactory(owner=rep, first_name=first_name, last_name=last_name)
+    ActivityFactory(owner=rep, contact_id=contact.id)
 
     [entry] = get_json("/activities")["activities"]
 
-    assert entry["contactName"] == "Maya Alvarez"
+    assert entry["contactName"] == expected_name
