@@ -29,11 +29,11 @@ export async function findItem(db: Db, itemId: string): Promise<Item | null> {
 /** Creates an item, or writes the fields of `details` that differ from `item`. */
 export function saveItem(
   context: ServiceContext,
-  { item, details }: { item: Item | null; details: ItemDetails },
+  { item, details, newItemId }: { item: Item | null; details: ItemDetails; newItemId?: string },
 ): Promise<void> {
   return commitAction(context, (action) => {
     if (!item) {
-      action.createRecord(itemEntity, details);
+      action.createRecord(itemEntity, details, newItemId);
       action.logActivity({ type: 'create', meta: { event: 'itemCreated', label: details.name } });
     } else if (action.updateRecord(itemEntity, item, details).length > 0) {
       action.logActivity({ type: 'edit', meta: { event: 'itemEdited', label: details.name } });

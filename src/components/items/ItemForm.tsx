@@ -17,7 +17,13 @@ import { FormScreen, FormSection, TextField } from '../form';
 import { NumberField } from './NumberField';
 
 /** Edits `item`, or creates an item if it is null. */
-export function ItemForm({ item }: { item: Item | null }): ReactNode {
+export function ItemForm({
+  item,
+  newItemId,
+}: {
+  item: Item | null;
+  newItemId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useInputFormat();
   const { isReadOnly } = useAccount();
@@ -49,7 +55,7 @@ export function ItemForm({ item }: { item: Item | null }): ReactNode {
           />
         )
       }
-      onSave={handleSubmit((details) => save.run({ item: openedItem, details }))}
+      onSave={handleSubmit((details) => save.run({ item: openedItem, details, newItemId }))}
     >
       <FormSection title={t('items.productSection')}>
         <TextField control={control} name="name" label={t('items.name')} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import { Button, Card, Column, IconButton, Notice, Row, Section, Sheet } from '.
 import { TextField } from '../../form';
 import { ItemPicker } from '../../items/ItemPicker';
 import { NumberField } from '../../items/NumberField';
+import { useItemCreation } from '../../items/useItemCreation';
 import { AmountRow } from '../TotalRows';
 
 const EMPTY_LINE: LineFormValues = { itemId: null, description: '', qty: '1', unitPriceMinor: '' };
@@ -31,6 +31,7 @@ export function LinesSection({ form }: InvoiceFormPartProps): ReactNode {
   const { control, getValues, setValue } = form;
   const format = useInputFormat();
   const itemSheet = useDisclosure();
+  const openItemForm = useItemCreation(addItem);
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const linesError = useFormState({ control, name: 'lines' }).errors.lines;
   const errorMessage = translateValidationMessage(t, (linesError?.root ?? linesError)?.message);
@@ -44,9 +45,9 @@ export function LinesSection({ form }: InvoiceFormPartProps): ReactNode {
     itemSheet.close();
   }
 
-  function openItemForm(): void {
+  function createItem(): void {
     itemSheet.close();
-    router.push('/items/new');
+    openItemForm();
   }
 
   return (
@@ -83,7 +84,7 @@ export function LinesSection({ form }: InvoiceFormPartProps): ReactNode {
         isOpen={itemSheet.isOpen}
         onClose={itemSheet.close}
       >
-        <ItemPicker onSelect={addItem} onCreate={openItemForm} />
+        <ItemPicker onSelect={addItem} onCreate={createItem} />
       </Sheet>
     </Section>
   );
