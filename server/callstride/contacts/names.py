@@ -3,7 +3,7 @@ import sqlalchemy as sa
 from callstride.contacts.models import Contact
 
 # Han, kana and Hangul names are written with the family name first.
-FAMILY_NAME_FIRST_PATTERN = r"^[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$"
+FAMILY_NAME_FIRST_PATTERN = r"^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]"
 
 _IS_FAMILY_NAME_FIRST = sa.and_(
     Contact.first_name.regexp_match(FAMILY_NAME_FIRST_PATTERN),
