@@ -29,6 +29,7 @@ test(
   { tag: '@acceptance-05' },
   async ({ manager, openPhone }) => {
     const page = await openPhone(manager, `/invoices/new?contactId=${await pushContact(manager)}`);
+    await expect(page.getByLabel('Customer: Maya Alvarez')).toBeVisible();
     await addLine(page, { Description: 'Smoke alarm', Quantity: '2', 'Unit price': '50.00' });
     await addLine(page, { Description: 'Installation', Quantity: '1', 'Unit price': '20.00' });
     await fillField(page, 'Discount', '10.00');
