@@ -21,5 +21,7 @@ export function useMediaUploads(): void {
 
 /** The sent share of the asset's file, from 0 to 1, or null if it is not being uploaded. */
 export function useUploadRatio(assetId: string): number | null {
-  return useProgressStore(({ progress }) => (progress?.assetId === assetId ? progress.ratio : null));
+  return useProgressStore(({ progress }) =>
+    progress?.assetId === assetId ? progress.ratio : null,
+  );
 }

@@ -61,9 +61,7 @@ test('lists a refused contact with its reason', async () => {
 
   await renderScreen({ connection: buildConnection({ recordErrorCount: 1, recordErrors }) });
 
-  expect(
-    await screen.findByRole('button', { name: 'City: too large' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'City: too large' })).toBeOnTheScreen();
 });
 
 test('warns when the Do Not Call field is hidden', async () => {
