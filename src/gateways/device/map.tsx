@@ -9,6 +9,7 @@ import NativeMapView, {
   type Region as NativeRegion,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Coordinates, Region } from '@/domain/geo';
 import { useTheme } from '@/theme/useTheme';
@@ -42,12 +43,13 @@ function GoogleMapView({
   const { colorScheme, hues } = useTheme();
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   const { lat, lng, latDelta, lngDelta } = region;
 
   useEffect(() => {
     const nativeRegion = convertRegion({ lat, lng, latDelta, lngDelta });
-    if (isReady) mapRef.current?.animateToRegion(nativeRegion, ANIMATION_DURATION_MS);
-  }, [isReady, lat, lng, latDelta, lngDelta]);
+    if (isReady) mapRef.current?.animateToRegion(nativeRegion, durationMs);
+  }, [isReady, lat, lng, latDelta, lngDelta, durationMs]);
 
   return (
     <NativeMapView
