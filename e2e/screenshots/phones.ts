@@ -20,6 +20,7 @@ const PHONE_PROFILES = {
     ),
   },
   'first-use': { getAccount: () => createManagerAccount(PORT_BASE) },
+  'failed-sync': { getAccount: () => createManagerAccount(PORT_BASE) },
   'read-only': { getAccount: createExpiredAccount },
   onboarding: { getAccount: () => signInThroughApi(PORT_BASE, createUniqueEmail()) },
   'signed-out': { getAccount: () => null },

@@ -3,7 +3,9 @@ import {
   chooseCsvFile,
   endCall,
   failReportRequests,
+  openCompletedCampaign,
   pressFirst,
+  rejectPushedOps,
   scrollToEnd,
   searchFor,
   type Step,
@@ -115,6 +117,12 @@ const MANAGER_SCENES = [
     [...CALL_STEPS, 'outcomes.callback'],
     ['dialer.backToOutcomes', 'dialer.notPlaced'],
   ),
+  createScene('/campaigns', 'summary', [openCompletedCampaign]),
+  createScene('/contacts/[id]', 'voice note', [
+    'tabs.more',
+    'contacts.attachMedia',
+    'mediaSources.voice',
+  ]),
   createScene('/dnc', 'add', ['dnc.add']),
   createScene('/dnc/import', 'review', [chooseCsvFile]),
   createScene('/invoices/[id]', 'payment', ['payments.record']),
@@ -142,6 +150,15 @@ export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
   'first-use': [
     ...createScenes(FIRST_USE_ROUTES),
     createScene('/contacts/import', 'result', [chooseCsvFile, 'csvImport.continue', submitImport]),
+  ],
+  'failed-sync': [
+    createScene('/settings', 'banner', [
+      rejectPushedOps,
+      'settings.editName',
+      typeText('onboarding.yourName', 'Dana Whitfield-Ruiz'),
+      'common.save',
+    ]),
+    createScene('/settings/sync'),
   ],
   'read-only': createScenes(['/', '/billing', '/contacts/new']),
   onboarding: [createScene('/')],

@@ -60,3 +60,16 @@ export async function submitImport(page: Page) {
   await getControl(page, 'csvImport.submit').click();
   await getControl(page, 'csvImport.viewContacts').waitFor();
 }
+
+export function rejectPushedOps(page: Page) {
+  return page.route(`${API_URL}/sync/ops*`, (route) => {
+    const { ops } = route.request().postDataJSON();
+    return route.fulfill({
+      json: { results: ops.map(() => ({ status: 403, code: 'forbidden' })) },
+    });
+  });
+}
+
+export function openCompletedCampaign(page: Page) {
+  return page.getByRole('button', { name: 'Quote follow-up' }).click();
+}
