@@ -1,5 +1,7 @@
 """The application class, which replaces the Flask defaults that are unsafe for a public API."""
 
+import asyncio
+from collections.abc import Callable, Coroutine
 from typing import Any
 
 from apiflask import APIFlask
@@ -36,6 +38,10 @@ class Application(APIFlask):
         )
         self.config["MAX_CONTENT_LENGTH"] = MAX_ANONYMOUS_REQUEST_BYTES
         self.after_request(add_security_headers)
+
+    def async_to_sync(self, func: Callable[..., Coroutine[Any, Any, Any]]) -> Callable[..., Any]:
+        """Run Flask-SQLAlchemy-Lite's async teardown without starting a thread for each request."""
+        return lambda *args, **kwargs: asyncio.run(func(*args, **kwargs))
 
     def log_exception(self, exc_info: tuple[Any, Any, Any]) -> None:
         """Log the route's pattern, because the path that Flask logs can hold a token."""
