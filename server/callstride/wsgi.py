@@ -1,7 +1,12 @@
 """Entry point for gunicorn, the Flask CLI and Celery."""
 
+import gc
+
 from callstride.app import create_app
 from callstride.settings import Settings
 
 app = create_app(Settings())
 celery = app.extensions["celery"]
+
+# Otherwise each full collection scans every imported module, which stalls a request for 100 ms.
+gc.freeze()

@@ -1,4 +1,4 @@
-export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000';
+export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000';
 
 export type SqlValue = string | number | null;
 
