@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUploadCounts } from '@/hooks/useMedia';
-import { useIsDownloading, useIsOffline, useQueueCounts, useSyncStatus } from '@/hooks/useSync';
+import { useIsOffline, useQueueCounts, useSyncState, useSyncStatus } from '@/hooks/useSync';
 
 import type { Tile } from '../common';
 
@@ -11,7 +11,7 @@ export function useSyncSummary(): Omit<Tile, 'onPress'> {
   const uploads = useUploadCounts();
   const uploadCount = uploads.pending + uploads.failed;
   const isOffline = useIsOffline();
-  const isDownloading = useIsDownloading();
+  const syncState = useSyncState();
   const hasError = useSyncStatus((status) => status.errorCode !== null);
 
   if (failed > 0)
@@ -30,7 +30,7 @@ export function useSyncSummary(): Omit<Tile, 'onPress'> {
       hue: 'blue',
       label: t('sync.unsynced', { count: pending }),
     };
-  if (isDownloading)
+  if (!syncState?.isDownloadComplete)
     return { icon: 'cloud-download-outline', hue: 'blue', label: t('common.loading') };
   if (uploadCount > 0)
     return {
