@@ -20,6 +20,8 @@ POSTGRESQL_OPTIONS = (
     "-c timezone=UTC"
     # JIT compilation of the pull query takes longer than its execution.
     " -c jit=off"
+    # With the default of 4 MB, sorts and hash tables over 50,000 rows spill to disk.
+    " -c work_mem=32MB"
     # With the default of 4 MB, the hash tables of a large team's report spill to disk.
     " -c work_mem=16MB"
 )

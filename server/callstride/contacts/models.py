@@ -19,7 +19,11 @@ SEARCH_TEXT_SQL = r"""lower(regexp_replace(normalize(
 
 class Contact(SyncedModel):
     __tablename__ = "contacts"
-    __table_args__ = (build_sync_index(),)
+    __table_args__ = (
+        build_sync_index(),
+        # Covers the dashboard's default order, search and count.
+        sa.Index(None, "org_id", "search_text", "id", postgresql_where=sa.text("NOT deleted")),
+    )
 
     owner_id: Mapped[UUID] = mapped_column(index=True)
     first_name: Mapped[str]

@@ -299,6 +299,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_contacts_org_id_search_text_id"),
+        "contacts",
+        ["org_id", "search_text", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT deleted"),
+    )
+    op.create_index(
         op.f("ix_contacts_org_id_sync_version_id"),
         "contacts",
         ["org_id", "sync_version", "id"],
