@@ -38,6 +38,8 @@ function createPhoneProject(platform, testMatch) {
 module.exports = {
   // The first test of a run waits for Babel to fill its cache.
   testTimeout: 300_000,
+  // The default would use a single worker on 2 cores.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...SHARED_OPTIONS, displayName: 'domain', testMatch: ['**/src/domain/**/*.test.ts'] },
