@@ -25,6 +25,7 @@ test(
     await expect(getText(phone, 'Contact added')).toBeVisible();
     await pressButton(phone, 'Back');
 
+    await expect(getText(phone, '0 tasks')).toBeVisible();
     await openTab(phone, 'Contacts');
     await expect(phone.getByRole('tab', { name: 'Leads', selected: true })).toBeVisible();
     await expect(getText(phone, '(512) 555-0142')).toBeVisible();
