@@ -1,5 +1,6 @@
 from typing import Any
 
+import orjson
 from apiflask import APIFlask
 from flask_cors import CORS
 from flask_mail import Mail
@@ -22,8 +23,8 @@ POSTGRESQL_OPTIONS = (
     " -c jit=off"
     # With the default of 4 MB, sorts and hash tables over 50,000 rows spill to disk.
     " -c work_mem=32MB"
-    # With the default of 4 MB, the hash tables of a large team's report spill to disk.
-    " -c work_mem=16MB"
+    # The default of 4 assumes a rotating disk, and plans a lookup of 1,000 ids as a table scan.
+    " -c random_page_cost=1.1"
 )
 
 
@@ -40,6 +41,7 @@ def create_app(settings: Settings) -> APIFlask:
             "default": {
                 "url": parse_database_url(settings.database_url),
                 "pool_pre_ping": True,
+                "json_deserializer": orjson.loads,
                 # Bound parameters hold contact data, which must not reach the logs.
                 "hide_parameters": True,
                 # A prepared statement's generic plan is quadratic for a large array parameter.

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 
 from callstride.activities.models import Activity
 from callstride.contacts.models import Contact
-from callstride.core.bulk import ID_ARRAY_TYPE
+from callstride.core.bulk import IdArray
 from callstride.core.database import db
 from callstride.sync.entity import Change, PushRules
 
@@ -16,7 +16,7 @@ LATEST_CALL = (
 )
 UPDATE_LAST_CALL = (
     sa.update(Contact.__table__)
-    .where(Contact.id == sa.any_(sa.bindparam("contact_ids", type_=ID_ARRAY_TYPE)))
+    .where(Contact.id == sa.any_(sa.bindparam("contact_ids", type_=IdArray())))
     .values(
         last_outcome=LATEST_CALL.with_only_columns(Activity.outcome).scalar_subquery(),
         last_called_at=LATEST_CALL.with_only_columns(Activity.at).scalar_subquery(),

@@ -7,10 +7,9 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from blinker import Signal
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from callstride.contacts.models import Assignment, Contact
-from callstride.core.bulk import insert_rows, match_ids
+from callstride.core.bulk import IdArray, insert_rows, match_ids
 from callstride.core.clock import convert_to_epoch_ms
 from callstride.core.database import db
 from callstride.sync.entity import PushContext, SyncedEntity, get_entities
@@ -77,8 +76,8 @@ def record_reassignments(reassignments: Sequence[Reassignment], context: PushCon
 def _restamp_children(reassignments: Sequence[Reassignment], sync_version: int) -> None:
     """Restamp and revoke the rows of every child table in one statement, which binds ids once."""
     source = sa.func.unnest(
-        sa.literal([entry.contact_id for entry in reassignments], ARRAY(sa.Uuid)),
-        sa.literal([entry.former_owner_id for entry in reassignments], ARRAY(sa.Uuid)),
+        sa.literal([entry.contact_id for entry in reassignments], IdArray()),
+        sa.literal([entry.former_owner_id for entry in reassignments], IdArray()),
     )
     moved = sa.select(source.table_valued("contact_id", "former_owner_id").render_derived()).cte()
     updates = [

@@ -1,24 +1,35 @@
 """Set-based statements that bind one parameter regardless of the row count."""
 
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 import orjson
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from callstride.core.database import db
 
 RowValues = dict[str, Any]
 
 ROWS_JSON = sa.bindparam("rows_json", type_=sa.Text)
-ID_ARRAY_TYPE = ARRAY(sa.Uuid)
+
+
+class IdArray(sa.types.UserDefinedType[Sequence[UUID]]):
+    """Binds a uuid[] as one string, which is several times faster than psycopg's list adapter."""
+
+    cache_ok = True
+    render_bind_cast = True
+
+    def get_col_spec(self) -> str:
+        return "UUID[]"
+
+    def bind_processor(self, _dialect: sa.Dialect) -> Callable[[Any], str]:
+        return lambda ids: "{" + ",".join(record_id.hex for record_id in ids) + "}"
 
 
 def match_ids(column: sa.SQLColumnExpression[Any], ids: Iterable[UUID]) -> sa.ColumnElement[bool]:
-    return sa.any_(sa.literal(list(ids), ID_ARRAY_TYPE)) == column
+    return sa.any_(sa.literal(list(ids), IdArray())) == column
 
 
 def insert_rows(table: sa.Table, rows: Sequence[Mapping[str, Any]]) -> None:

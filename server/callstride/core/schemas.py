@@ -16,9 +16,7 @@ MAX_SAFE_INTEGER = 2**53 - 1
 _convert_to_column_name = cache(to_snake)
 
 
-def _validate_timestamp(timestamp: datetime) -> datetime:
-    if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
-        raise ValueError(f"year={timestamp.year} is outside the range 1970 to 2199")
+def _convert_to_utc(timestamp: datetime) -> datetime:
     # PostgreSQL rejects an offset of 16 hours or more.
     return timestamp.astimezone(UTC)
 
@@ -32,7 +30,9 @@ def _normalize_email(email: str) -> str:
 ShortText = Annotated[str, Field(max_length=255, pattern=NO_NUL_PATTERN)]
 RequiredText = Annotated[str, Field(min_length=1, max_length=255, pattern=NO_NUL_PATTERN)]
 LongText = Annotated[str, Field(max_length=MAX_LONG_TEXT_LENGTH, pattern=NO_NUL_PATTERN)]
-Timestamp = Annotated[AwareDatetime, AfterValidator(_validate_timestamp)]
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP), AfterValidator(_convert_to_utc)
+]
 NormalizedEmail = Annotated[EmailStr, Field(max_length=255), AfterValidator(_normalize_email)]
 SafeInteger = Annotated[int, Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 

@@ -4,15 +4,11 @@ from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
 
-import sqlalchemy as sa
-
-from callstride.core.bulk import insert_rows, match_ids
-from callstride.core.database import db
 from callstride.core.errors import ApiError
 from callstride.sync.authorization import authorize_op
 from callstride.sync.entity import Change, Op, PushContext
 from callstride.sync.merge import build_created_row, build_updated_row, select_winning_values
-from callstride.sync.models import ProcessedOp
+from callstride.sync.processed_ops import find_processed_op_ids, record_processed_ops
 from callstride.sync.revocations import revoke_hidden_records
 from callstride.sync.row_cache import RowCache
 from callstride.sync.schemas import OpResult
@@ -25,6 +21,7 @@ SUPERSEDED = OpResult(status=HTTPStatus.OK, code="superseded")
 class Batch:
     def __init__(self, context: PushContext, ops: Sequence[Op]) -> None:
         self._context = context
+        self._org_id = context.member.org_id
         self._ops = ops
         self._row_cache = RowCache(context.member, ops)
         self._rules = {
@@ -33,7 +30,7 @@ class Batch:
         }
 
     def apply_ops(self) -> list[OpResult]:
-        previous_op_ids = self._load_processed_op_ids()
+        previous_op_ids = find_processed_op_ids(self._org_id, [op.id for op in self._ops])
         new_op_ids: set[UUID] = set()
         results = []
         for op in self._ops:
@@ -68,15 +65,7 @@ class Batch:
         self._row_cache.stage_change(op.entity, change)
 
     def _write_effects(self, op_ids: set[UUID]) -> None:
-        org_id = self._context.member.org_id
-        insert_rows(ProcessedOp.__table__, [{"org_id": org_id, "id": op_id} for op_id in op_ids])
+        record_processed_ops(self._org_id, op_ids)
         for entity, changes in self._row_cache.write_changes().items():
             revoke_hidden_records(entity, changes, self._context)
             self._rules[entity].apply_side_effects(changes)
-
-    def _load_processed_op_ids(self) -> set[UUID]:
-        query = sa.select(ProcessedOp.id).where(
-            ProcessedOp.org_id == self._context.member.org_id,
-            match_ids(ProcessedOp.id, (op.id for op in self._ops)),
-        )
-        return set(db.session.scalars(query))

@@ -21,7 +21,7 @@ IdExpression = UUID | sa.ColumnElement[UUID]
 Permission = Literal["member", "author", "manager", "nobody"]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Op:
     """A validated sync op. `values` holds its payload, keyed by column name."""
 
@@ -33,7 +33,7 @@ class Op:
     updated_at: datetime
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Change:
     """A row before and after a write. `previous` is None for a created row."""
 

@@ -11,9 +11,8 @@ class ProcessedOp(Model):
 
     __tablename__ = "processed_ops"
 
-    org_id: Mapped[UUID] = mapped_column(
-        sa.ForeignKey("organizations.id", ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign key: its check doubles the cost of an insert, and a push holds the row's lock.
+    org_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
 
 

@@ -29,10 +29,11 @@ def get_changes(query: PullQuery) -> Response:
 @blueprint.auth_required(token_auth)
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
-def post_ops(body: PushRequest) -> PushResponse:
+def post_ops(body: PushRequest) -> Response:
     member = get_current_member()
     require_current_epoch(member, body.epoch)
-    return PushResponse(results=push_ops(member, body.ops))
+    response = PushResponse(results=push_ops(member, body.ops))
+    return Response(response.model_dump_json(by_alias=True), mimetype="application/json")
 
 
 @blueprint.cli.command("reset-epoch")

@@ -8,7 +8,7 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
-from callstride.core.bulk import ID_ARRAY_TYPE, RowValues, insert_rows, update_rows
+from callstride.core.bulk import IdArray, RowValues, insert_rows, update_rows
 from callstride.core.database import db
 from callstride.organizations.models import Member
 from callstride.sync.entity import Change, Op, SyncedEntity, get_entities
@@ -16,7 +16,7 @@ from callstride.sync.models import Revocation
 from callstride.sync.pull_query import ViewerParameters, build_viewer_parameters
 from callstride.sync.visibility import build_visibility_filter
 
-RECORD_IDS = sa.bindparam("record_ids", type_=ID_ARRAY_TYPE)
+RECORD_IDS = sa.bindparam("record_ids", type_=IdArray())
 
 
 @dataclass(slots=True)
@@ -83,12 +83,13 @@ def _collect_record_ids(ops: Sequence[Op]) -> dict[str, set[UUID]]:
 
 
 def _write_table(table: sa.Table, changes: Sequence[Change]) -> None:
-    updates = [change for change in changes if change.previous is not None]
-    changed_columns = [
-        column.name
-        for column in table.c
-        if any(change.has_changed(column.name) for change in updates)
-    ]
+    assigned_columns = {
+        name
+        for change in changes
+        for name, previous_value in (change.previous or {}).items()
+        if change.current[name] is not previous_value
+    }
     insert_rows(table, [change.current for change in changes if change.previous is None])
-    if changed_columns:
-        update_rows(table, [change.current for change in updates], changed_columns)
+    if assigned_columns:
+        updated_rows = [change.current for change in changes if change.previous]
+        update_rows(table, updated_rows, sorted(assigned_columns))

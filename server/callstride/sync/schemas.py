@@ -24,9 +24,14 @@ class OpBody(ApiSchema):
     updated_at: Timestamp
 
 
+def _omit_default(field_schema: dict[str, Any]) -> None:
+    """A field that a payload omits keeps its value, so the OpenAPI file states no default."""
+    del field_schema["default"]
+
+
 def _build_op_schema(entity: SyncedEntity) -> type[OpBody]:
     optional_fields: dict[str, Any] = {
-        name: (field.rebuild_annotation(), Field(default_factory=lambda: None))
+        name: (field.rebuild_annotation(), Field(default=None, json_schema_extra=_omit_default))
         for name, field in entity.fields_schema.model_fields.items()
     }
     model_name = entity.model.__name__

@@ -40,9 +40,8 @@ def purge_organization(org_id: UUID) -> None:
     disconnect_organization(db.session.get_one(Organization, org_id))
     delete_organization_files(org_id)
     for table in reversed(Model.metadata.sorted_tables):
-        for foreign_key in table.foreign_keys:
-            if foreign_key.references(Organization.__table__) and table is not Member.__table__:
-                db.session.execute(sa.delete(table).where(foreign_key.parent == org_id))
+        if "org_id" in table.c and table not in (Organization.__table__, Member.__table__):
+            db.session.execute(sa.delete(table).where(table.c.org_id == org_id))
     has_tokens = sa.exists().where(AuthSession.member_id == Member.id, Member.org_id == org_id)
     db.session.execute(
         sa.delete(Organization.__table__).where(Organization.id == org_id, ~has_tokens)

@@ -9,10 +9,11 @@ from callstride.contacts.models import Contact
 from callstride.core.database import db
 from callstride.invoices.models import Invoice, Payment
 from callstride.organizations.models import Member, Organization
+from callstride.sync.models import ProcessedOp
 from callstride.team.account_deletion import purge_organization
 from callstride.team.tasks import purge_deleted_organizations
 from tests.factories import ContactFactory, MemberFactory
-from tests.helpers import build_auth_headers, get_row
+from tests.helpers import build_auth_headers, build_create_contact_op, get_row, push_ops
 from tests.invoices.factories import PaymentFactory
 
 
@@ -61,6 +62,15 @@ def test_purge_deletes_invoices_and_payments(delete_account, rep):
     purge_organization(rep.org_id)
 
     assert db.session.scalars(sa.select(Invoice.id).union(sa.select(Payment.id))).all() == []
+
+
+def test_purge_deletes_processed_op_ids(client, delete_account, rep):
+    push_ops(client, rep, [build_create_contact_op()])
+
+    delete_account(organizationName="Acme Sales")
+    purge_organization(rep.org_id)
+
+    assert db.session.scalars(sa.select(ProcessedOp.id)).all() == []
 
 
 def test_purge_deletes_media_files(delete_account, organization, settings):
