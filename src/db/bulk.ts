@@ -20,7 +20,7 @@ export async function replaceRows(
     columns.map((column) => (row[column.name] === undefined ? column.default : row[column.name])),
   );
   const names = columns.map((column) => `"${column.name}"`).join(', ');
-  const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
+  const values = columns.map((_, index) => `value ->> '$[${index}]'`).join(', ');
   // Without MATERIALIZED, json_each serializes the whole tuple again for each column.
   await db.run(
     sql`INSERT OR REPLACE INTO ${table} (${sql.raw(names)})

@@ -25,6 +25,8 @@ export interface Entity<
   authorColumn?: string;
   /** Computes columns that exist only on the phone, on every write of a row. */
   deriveColumns?(row: Table['$inferSelect']): object;
+  /** A full download builds the table's indexes at its end. Queries scan the table until then. */
+  defersIndexes?: boolean;
   /** Rows stay in place while a full download replaces them. */
   isRetainedOnReset?: boolean;
   /** The server accepts upserts while the organization is read-only. */

@@ -13,7 +13,8 @@ export async function migrateDatabase(
     const [appliedCount] = await db.get<[number]>(sql`PRAGMA user_version`);
     if (appliedCount >= migrations.length) return;
     for (const statement of migrations.slice(appliedCount).flat()) {
-      await db.run(sql.raw(statement));
+      // A deferred index is absent if the previous release was closed during a full download.
+      await db.run(sql.raw(statement.replace(/^DROP INDEX `/, 'DROP INDEX IF EXISTS `')));
     }
     // Only a full download fills new synced tables and columns.
     await db.update(syncState).set({ cursor: '' });

@@ -1,9 +1,12 @@
 import { convertToAsciiDigits } from './digits';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const PHONE_QUERY_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
 
 export function normalizeSearchText(text: string): string {
+  // Normalization is slow, and leaves ASCII unchanged.
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 

@@ -1,4 +1,9 @@
-export const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000';
+// page_size applies only to a new file, and only before journal_mode is set.
+export const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY`;
 
 export type SqlValue = string | number | null;
 

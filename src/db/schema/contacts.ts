@@ -55,6 +55,7 @@ export const contactEntity = defineEntity({
   entityName: 'contact',
   table: contacts,
   deriveColumns: buildSearchColumns,
+  defersIndexes: true,
   // The server checks for duplicates only if importId is set.
   expectedRejection: { code: 'duplicate_contact', retryPayload: { importId: null } },
 });

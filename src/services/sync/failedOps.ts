@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { matchAny, replaceRows } from '@/db/bulk';
+import { replaceRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 import { getEntity } from '@/db/entities';
 import { type Activity, contacts, type SyncOp, syncOps } from '@/db/schema';
@@ -9,7 +9,13 @@ import type { ContactIdentity } from '@/domain/contacts';
 
 import type { ServiceContext } from '../context';
 import { applyChanges } from './localRows';
-import { getReferencedIds, includeDependentOps, listOps, replayPendingOps } from './queue';
+import {
+  getReferencedIds,
+  includeDependentOps,
+  listOps,
+  matchOps,
+  replayPendingOps,
+} from './queue';
 
 export interface FailedAction {
   id: string;
@@ -84,12 +90,7 @@ async function discardOps(db: Db, queue: SyncOp[], rootOps: SyncOp[]): Promise<v
   const discardedIds = new Set(createOps.map((op) => op.recordId));
   // A pending edit of a surviving record stays queued, so that its rejection restores the row.
   const discardedOps = ops.filter((op) => op.status === 'failed' || discardedIds.has(op.recordId));
-  await db.delete(syncOps).where(
-    matchAny(
-      syncOps.sequence,
-      discardedOps.map((op) => op.sequence),
-    ),
-  );
+  await db.delete(syncOps).where(matchOps(discardedOps));
   await applyChanges(
     db,
     createOps.map((op) => ({ ...op, op: 'delete' })),

@@ -13,13 +13,12 @@ export type RowChange = Pick<
   'entity' | 'recordId' | 'op' | 'isCreate' | 'payload' | 'updatedAt'
 >;
 
-export function saveRows(db: Db, entity: Entity, rows: readonly object[]): Promise<void> {
-  const { deriveColumns } = entity;
-  // Object.assign is several times faster than a second spread, which matters in a full download.
-  const completeRows = deriveColumns
-    ? rows.map((row) => Object.assign({}, row, deriveColumns(row as Record<string, unknown>)))
-    : rows;
-  return replaceRows(db, entity.table, completeRows);
+/** Mutates `rows` by adding their derived columns, since copies would slow a full download. */
+export function saveRows(db: Db, entity: Entity, rows: object[]): Promise<void> {
+  for (const row of rows as Record<string, unknown>[]) {
+    Object.assign(row, entity.deriveColumns?.(row));
+  }
+  return replaceRows(db, entity.table, rows);
 }
 
 export async function deleteRows(db: Db, { table }: Entity, ids: readonly string[]): Promise<void> {

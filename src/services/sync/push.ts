@@ -11,7 +11,7 @@ import { getErrorCode } from '@/domain/errors';
 import type { ServiceContext } from '../context';
 import { discardUnusedRecords, isExpectedRejection } from './failedOps';
 import { saveRows } from './localRows';
-import { replayPendingOps } from './queue';
+import { matchOps, replayPendingOps } from './queue';
 import { retainSentOps } from './sentOps';
 import { getSyncState } from './state';
 
@@ -88,9 +88,9 @@ async function applyResults(db: Db, ops: SyncOp[], results: OpResult[]): Promise
     .filter(({ status }) => status >= 400)
     .map(({ op, code }): SyncOp => ({ ...op, status: 'failed', errorCode: code }));
   const acceptedOps = opResults.filter(({ status }) => status < 400).map(({ op }) => op);
+  await retainSentOps(db, acceptedOps);
   await db.delete(syncOps).where(matchOps(ops));
   await replaceRows(db, syncOps, failedOps);
-  await retainSentOps(db, acceptedOps);
 
   const corrections = opResults.flatMap(({ op, record }) => (record ? [{ op, record }] : []));
   for (const [entityName, group] of groupByKey(corrections, ({ op }) => op.entity)) {
@@ -105,11 +105,4 @@ async function applyResults(db: Db, ops: SyncOp[], results: OpResult[]): Promise
     corrections.map(({ op }) => op.recordId),
   );
   await discardUnusedRecords(db, failedOps.filter(isExpectedRejection));
-}
-
-function matchOps(ops: SyncOp[]): SQL {
-  return matchAny(
-    syncOps.sequence,
-    ops.map((op) => op.sequence),
-  );
 }

@@ -1,5 +1,5 @@
 // Reads of the op queue.
-import { and, countDistinct, eq } from 'drizzle-orm';
+import { and, countDistinct, eq, type SQL } from 'drizzle-orm';
 
 import { matchAny } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -26,6 +26,11 @@ export function listOps(db: Db, status?: SyncOp['status']): Promise<SyncOp[]> {
     .from(syncOps)
     .where(status && eq(syncOps.status, status))
     .orderBy(syncOps.sequence);
+}
+
+export function matchOps(ops: SyncOp[]): SQL {
+  const sequences = ops.map((op) => op.sequence);
+  return matchAny(syncOps.sequence, sequences);
 }
 
 /** Reapplies unsent edits to rows that were just overwritten with the server's version. */

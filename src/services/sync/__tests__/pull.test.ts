@@ -1,3 +1,7 @@
+import { sql } from 'drizzle-orm';
+
+import { migrateDatabase } from '@/db/migrate';
+import bundledMigrations from '@/db/migrations/bundle.json';
 import { members, syncState } from '@/db/schema';
 import { createSignedInDevice } from '@dev/testing/device';
 import { buildContact, buildDncEntry, buildMember } from '@dev/testing/records';
@@ -82,4 +86,38 @@ test("rule 2: replaying an older op keeps the pulled row's time", async () => {
   await pullChanges(session);
 
   expect(await findContact(db, contact.id)).toMatchObject({ updatedAt });
+});
+
+describe('after an interrupted full download', () => {
+  let expectedColumns;
+
+  function readIndexColumns() {
+    return db.all(sql`
+      SELECT indexes.name, columns.name
+      FROM pragma_index_list('contacts') AS indexes, pragma_index_info(indexes.name) AS columns
+      ORDER BY indexes.name, columns.seqno`);
+  }
+
+  beforeEach(async () => {
+    expectedColumns = await readIndexColumns();
+    await db.update(syncState).set({ cursor: '' });
+    const onProgress = () => {
+      throw new Error('Interrupted');
+    };
+    await expect(pullChanges(session, { pageSize: 1, onProgress })).rejects.toThrow('Interrupted');
+  });
+
+  test('the next pull rebuilds the deferred indexes', async () => {
+    await pullChanges(session);
+
+    expect(await readIndexColumns()).toEqual(expectedColumns);
+  });
+
+  test('a migration can drop a deferred index', async () => {
+    const migrations = [...bundledMigrations, ['DROP INDEX `contactsByStage`;']];
+
+    await migrateDatabase(session.database, migrations);
+
+    expect(await db.get(sql`PRAGMA user_version`)).toEqual([migrations.length]);
+  });
 });
