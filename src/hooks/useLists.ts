@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ContactList } from '@/db/schema';
 import { listTags } from '@/services/listCriteria';
-import { type ContactListWithCount, findContactList, listContactLists } from '@/services/lists';
+import { findContactList, listContactLists } from '@/services/lists';
 
 import { useLocalQuery } from './useLocalQuery';
 
-export function useContactLists(): UseQueryResult<ContactListWithCount[]> {
+export function useContactLists(): UseQueryResult<ContactList[]> {
   return useLocalQuery(['contactLists'], listContactLists);
 }
 

@@ -18,8 +18,6 @@ import type { ServiceContext } from './context';
 import { buildCriteriaFilter, countContacts } from './listCriteria';
 import { type Action, commitAction } from './sync/action';
 
-export type ContactListWithCount = ContactList & { contactCount: number };
-
 export async function findContactList(db: Db, listId: string): Promise<ContactList | null> {
   return (await db.select().from(contactLists).where(eq(contactLists.id, listId)).get()) ?? null;
 }
@@ -30,17 +28,21 @@ export async function buildListFilter(db: Db, listId: string): Promise<SQL> {
   return list ? buildMemberFilter(db, list) : sql`FALSE`;
 }
 
-export async function listContactLists(db: Db): Promise<ContactListWithCount[]> {
-  const lists = await db
+/** A negative `limit` returns every list. */
+export function listContactLists(db: Db, limit = -1): Promise<ContactList[]> {
+  return db
     .select()
     .from(contactLists)
-    .orderBy(sql`${contactLists.name} COLLATE NOCASE`);
-  return Promise.all(
-    lists.map(async (list) => ({
-      ...list,
-      contactCount: await countContacts(db, await buildMemberFilter(db, list)),
-    })),
-  );
+    .orderBy(sql`${contactLists.name} COLLATE NOCASE`)
+    .limit(limit);
+}
+
+export async function countContactLists(db: Db): Promise<number> {
+  return db.$count(contactLists);
+}
+
+export async function countListMembers(db: Db, listId: string): Promise<number> {
+  return countContacts(db, await buildListFilter(db, listId));
 }
 
 /** Saves the criteria of a dynamic list, or the contacts that match them now as a static list. */

@@ -13,12 +13,18 @@ import { addMediaAsset } from './media';
 import { findMediaAsset } from './mediaQueries';
 import { commitAction } from './sync/action';
 
-export function listTemplates(db: Db, channel?: Channel): Promise<Template[]> {
+/** A negative `limit` returns every template. */
+export function listTemplates(db: Db, channel?: Channel, limit = -1): Promise<Template[]> {
   return db
     .select()
     .from(templates)
     .where(channel && eq(templates.channel, channel))
-    .orderBy(sql`${templates.name} COLLATE NOCASE`);
+    .orderBy(sql`${templates.name} COLLATE NOCASE`)
+    .limit(limit);
+}
+
+export async function countTemplates(db: Db, channel?: Channel): Promise<number> {
+  return db.$count(templates, channel && eq(templates.channel, channel));
 }
 
 export async function findTemplate(db: Db, templateId: string): Promise<Template | null> {

@@ -10,6 +10,7 @@ import { useTemplates } from '@/hooks/useTemplates';
 
 import { Button, Notice } from '../common';
 import { ChipsInput, FormSection, SelectInput } from '../form';
+import { buildListOption } from '../lists/ListSize';
 
 export interface BulkChoiceValues {
   listId: string | null;
@@ -29,11 +30,6 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
   const lists = useContactLists().data;
   const templates = useTemplates(values.channel).data;
   const needsPostalAddress = values.channel === 'email' && !organization.postalAddress;
-  const listOptions = (lists ?? []).map(({ id, name, contactCount }) => ({
-    value: id,
-    label: name,
-    detail: t('contacts.count', { count: contactCount }),
-  }));
   return (
     <FormSection title={t('bulkSend.choicesSection')}>
       {lists?.length === 0 && !isDownloading ? (
@@ -46,7 +42,7 @@ export function BulkChoices({ values, onChange }: BulkChoicesProps): ReactNode {
         <SelectInput
           label={t('entities.contactList')}
           icon="people-outline"
-          options={listOptions}
+          options={lists?.map(buildListOption) ?? []}
           value={values.listId}
           onChange={(listId) => onChange({ ...values, listId })}
         />

@@ -5,6 +5,7 @@ import { useCampaign } from '@/hooks/useCampaigns';
 import { useContactLists } from '@/hooks/useLists';
 
 import type { Option } from '../common';
+import { buildListOption } from '../lists/ListSize';
 
 export function useAudienceOptions(sourceCampaignId: string | null): Option<string>[] {
   const { t } = useTranslation();
@@ -14,11 +15,7 @@ export function useAudienceOptions(sourceCampaignId: string | null): Option<stri
     ...(sourceName
       ? [{ value: UNREACHED_AUDIENCE, label: t('campaigns.unreached', { name: sourceName }) }]
       : []),
-    ...lists.map(({ id, name, contactCount }) => ({
-      value: id,
-      label: name,
-      detail: t('contacts.count', { count: contactCount }),
-    })),
+    ...lists.map(buildListOption),
     { value: ALL_CONTACTS_AUDIENCE, label: t('contacts.allContacts') },
   ];
 }

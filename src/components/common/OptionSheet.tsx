@@ -1,20 +1,13 @@
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { normalizeSearchText } from '@/domain/search';
-
 import { CheckMark } from './Checkbox';
-import { NoResultsState } from './EmptyState';
 import { Column, Row } from './layout';
-import type { ChoiceProps } from './option';
-import { SearchField } from './SearchField';
+import type { ChoiceProps, Option } from './option';
+import { SEARCH_THRESHOLD, SearchableItems } from './SearchableItems';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const SEARCH_THRESHOLD = 12;
-const MAX_VISIBLE_OPTIONS = 50;
 
 /** A single choice. Long lists are searchable. `children` render below the options. */
 export function OptionSheet<Value extends string | number | null>({
@@ -30,45 +23,23 @@ export function OptionSheet<Value extends string | number | null>({
   }
 
   const isSearchable = options.length > SEARCH_THRESHOLD;
-  const List = isSearchable ? SearchableOptionList : OptionList;
+  const orderedOptions = isSearchable
+    ? [...options].sort(
+        (first, second) => Number(second.value === value) - Number(first.value === value),
+      )
+    : options;
   return (
     <Sheet {...sheetProps} isTall={isSearchable}>
-      <List options={options} value={value} onChange={selectValue} />
+      <SearchableItems items={orderedOptions} getSearchText={getOptionText}>
+        {(matches) => <OptionList options={matches} value={value} onChange={selectValue} />}
+      </SearchableItems>
       {children}
     </Sheet>
   );
 }
 
-function SearchableOptionList<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const term = normalizeSearchText(query.trim());
-  const matches = options
-    .filter((option) =>
-      normalizeSearchText(`${option.label} ${option.detail ?? ''}`).includes(term),
-    )
-    .sort((first, second) => Number(second.value === value) - Number(first.value === value));
-  return (
-    <>
-      <SearchField
-        placeholder={t('common.search')}
-        value={query}
-        onChange={setQuery}
-        isOnHeader={false}
-      />
-      <OptionList
-        options={matches.slice(0, MAX_VISIBLE_OPTIONS)}
-        value={value}
-        onChange={onChange}
-      />
-      {matches.length === 0 && <NoResultsState onClear={() => setQuery('')} />}
-      {matches.length > MAX_VISIBLE_OPTIONS && (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('common.searchForMore')}
-        </Text>
-      )}
-    </>
-  );
+function getOptionText({ label, detail }: Option<unknown>): string {
+  return typeof detail === 'string' ? `${label} ${detail}` : label;
 }
 
 export function OptionList<Value>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 export interface Option<Value> {
   value: Value;
   label: string;
-  detail?: string;
+  /** Text, or an element that renders text. Only a string is searchable. */
+  detail?: ReactNode;
   /** Shown before the label in an `OptionList`. */
   leading?: ReactNode;
 }

@@ -3,16 +3,25 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useContactList } from '@/hooks/useLists';
+import { useContactList, useContactLists } from '@/hooks/useLists';
 import { setContactFilter, useContactFilterStore } from '@/stores/contactFilter';
 
-import { Button, HeaderPill, IconButton, Row, SearchField, Sheet, Touchable } from '../common';
-import { ListFilterOptions } from '../lists/ListFilterOptions';
+import {
+  Button,
+  HeaderPill,
+  IconButton,
+  OptionSheet,
+  Row,
+  SearchField,
+  Touchable,
+} from '../common';
+import { buildListOption } from '../lists/ListSize';
 
 export function ContactSearchBar(): ReactNode {
   const { t } = useTranslation();
   const { query, listId } = useContactFilterStore();
   const { data: selectedList, isFetching } = useContactList(listId);
+  const lists = useContactLists().data ?? [];
   const sheet = useDisclosure();
 
   const isListDeleted = listId !== null && selectedList === null && !isFetching;
@@ -21,7 +30,6 @@ export function ContactSearchBar(): ReactNode {
   }, [isListDeleted]);
 
   function selectList(selectedId: string | null): void {
-    sheet.close();
     setContactFilter({ listId: selectedId });
   }
 
@@ -57,13 +65,15 @@ export function ContactSearchBar(): ReactNode {
           </Touchable>
         </Row>
       )}
-      <Sheet
+      <OptionSheet<string | null>
         title={t('contacts.chooseList')}
         icon="albums-outline"
         isOpen={sheet.isOpen}
         onClose={sheet.close}
+        options={[{ value: null, label: t('contacts.allContacts') }, ...lists.map(buildListOption)]}
+        value={listId}
+        onChange={selectList}
       >
-        <ListFilterOptions value={listId} onChange={selectList} />
         <Row gap={8}>
           <Button
             fill
@@ -73,7 +83,7 @@ export function ContactSearchBar(): ReactNode {
           />
           <Button fill label={t('lists.new')} onPress={() => openRoute('/lists/new')} />
         </Row>
-      </Sheet>
+      </OptionSheet>
     </>
   );
 }

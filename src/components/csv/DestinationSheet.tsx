@@ -14,6 +14,7 @@ import { useContactLists } from '@/hooks/useLists';
 
 import { Button, Column, Sheet } from '../common';
 import { ChipsField, SelectField, TextField } from '../form';
+import { buildListOption } from '../lists/ListSize';
 
 interface DestinationFormProps {
   fileName: string;
@@ -66,11 +67,7 @@ function DestinationForm({ fileName, hasStageColumn, onSubmit }: DestinationForm
         options={[
           { value: null, label: t('csvImport.noList') },
           { value: NEW_LIST_ID, label: t('csvImport.newList') },
-          ...staticLists.map(({ id, name, contactCount }) => ({
-            value: id,
-            label: name,
-            detail: t('contacts.count', { count: contactCount }),
-          })),
+          ...staticLists.map(buildListOption),
         ]}
       />
       {isNewList && <TextField control={control} name="listName" label={t('csvImport.listName')} />}

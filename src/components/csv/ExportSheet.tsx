@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { STAGES } from '@/domain/contacts';
 import { useAction } from '@/hooks/useAction';
 import { useStageCounts } from '@/hooks/useContacts';
-import { useContactLists } from '@/hooks/useLists';
+import { useContactList } from '@/hooks/useLists';
 import { exportContacts, type ExportScope } from '@/services/csvExport';
 import { useContactFilterStore } from '@/stores/contactFilter';
 import { STAGE_HUES } from '@/theme/hues';
@@ -31,7 +31,7 @@ export function ExportSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): v
 function ScopeList({ onExport }: { onExport(): void }): ReactNode {
   const { t } = useTranslation();
   const { stage, query, listId } = useContactFilterStore();
-  const list = useContactLists().data?.find(({ id }) => id === listId);
+  const list = useContactList(listId ?? null).data;
   return (
     <RowGroup>
       {query.trim() !== '' && (

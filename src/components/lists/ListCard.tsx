@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ContactListWithCount } from '@/services/lists';
+import type { ContactList } from '@/db/schema';
 
 import { Card, Column, Icon, IconTile, Pill, Row, Text } from '../common';
+import { ListSize } from './ListSize';
 import { useCriteriaText } from './useCriteriaText';
 
 export const LIST_ICONS = {
@@ -12,7 +13,7 @@ export const LIST_ICONS = {
   static: { icon: 'albums-outline', hue: 'blue' },
 } as const;
 
-export function ListCard({ list }: { list: ContactListWithCount }): ReactNode {
+export function ListCard({ list }: { list: ContactList }): ReactNode {
   const { t } = useTranslation();
   const { describeList } = useCriteriaText();
   return (
@@ -29,7 +30,7 @@ export function ListCard({ list }: { list: ContactListWithCount }): ReactNode {
           <Row gap={8} wrap style={{ marginTop: 4 }}>
             <Pill hue={LIST_ICONS[list.kind].hue} label={t(`listKinds.${list.kind}`)} />
             <Text variant="caption" color="textMuted" isNumeric>
-              {t('contacts.count', { count: list.contactCount })}
+              <ListSize listId={list.id} />
             </Text>
           </Row>
         </Column>

@@ -37,7 +37,9 @@ export function useCriteriaText(): CriteriaText {
       ownerIds.map(getOwnerLabel),
       createdAfter ? [t('lists.addedAfterDate', { date: formatDate(createdAfter) })] : [],
     ];
-    const parts = labelGroups.map((labels) => labels.join(', ')).filter(Boolean);
+    const parts = labelGroups
+      .map((labels) => labels.join(t('common.listSeparator')))
+      .filter(Boolean);
     return parts.join(' · ') || t('contacts.allContacts');
   }
 

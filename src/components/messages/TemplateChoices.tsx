@@ -7,7 +7,7 @@ import type { MergeValues } from '@/domain/mergeFields';
 import type { Channel } from '@/domain/messages';
 import { useTemplates } from '@/hooks/useTemplates';
 
-import { EmptyState, QueryView, SkeletonRows } from '../common';
+import { EmptyState, QueryView, SearchableItems, SkeletonRows } from '../common';
 import { TemplateCard } from './TemplateCard';
 
 interface TemplateChoicesProps {
@@ -27,14 +27,22 @@ export function TemplateChoices({
   function renderTemplates(templates: Template[]): ReactNode {
     const matches = templates.filter((template) => channels.includes(template.channel));
     if (matches.length === 0) return <NoTemplatesState channel={channels[0]} onLeave={onLeave} />;
-    return matches.map((template) => (
+    return (
+      <SearchableItems items={matches} getSearchText={(template) => template.name}>
+        {(visibleTemplates) => visibleTemplates.map(renderCard)}
+      </SearchableItems>
+    );
+  }
+
+  function renderCard(template: Template): ReactNode {
+    return (
       <TemplateCard
         key={template.id}
         template={template}
         values={values}
         onPress={() => onSelect(template)}
       />
-    ));
+    );
   }
 
   return (

@@ -10,6 +10,7 @@ import { Button, ListRow, RowGroup, TextInput } from '../common';
 import { Field } from '../form';
 import type { SelectionFormProps } from './TagsForm';
 import { LIST_ICONS } from '../lists/ListCard';
+import { ListSize } from '../lists/ListSize';
 
 export function AddToListForm({ contactIds, onSuccess }: SelectionFormProps): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function AddToListForm({ contactIds, onSuccess }: SelectionFormProps): Re
               key={list.id}
               {...LIST_ICONS.static}
               title={list.name}
-              detail={t('contacts.count', { count: list.contactCount })}
+              detail={<ListSize listId={list.id} />}
               onPress={() => addToList.run({ contactIds, list })}
             />
           ))}

@@ -8,6 +8,7 @@ import type { AssignmentFilter } from '@/services/assignment';
 
 import { FormSection, SelectInput } from '../form';
 import { useMemberLabel } from './useMemberLabel';
+import { buildListOption } from '../lists/ListSize';
 
 interface AssignmentFilterFieldsProps {
   filter: AssignmentFilter;
@@ -27,14 +28,7 @@ export function AssignmentFilterFields({
       <SelectInput
         label={t('entities.contactList')}
         icon="list-outline"
-        options={[
-          { value: null, label: t('contacts.allContacts') },
-          ...lists.map((list) => ({
-            value: list.id,
-            label: list.name,
-            detail: t('contacts.count', { count: list.contactCount }),
-          })),
-        ]}
+        options={[{ value: null, label: t('contacts.allContacts') }, ...lists.map(buildListOption)]}
         value={filter.listId ?? null}
         onChange={(listId) => onChange({ ...filter, listId })}
       />

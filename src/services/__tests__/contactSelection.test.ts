@@ -10,7 +10,7 @@ import {
   removeContactTags,
   setContactsStage,
 } from '../contactSelection';
-import { listContactLists } from '../lists';
+import { countListMembers } from '../lists';
 import { countQueuedActions } from '../sync/queue';
 
 const lead = buildContact({ stage: 'lead', tags: ['VIP', 'home'] });
@@ -94,5 +94,5 @@ test('removal covers a contact that two devices added', async () => {
 
   await removeContactsFromList(session, { contactIds: [lead.id], list });
 
-  expect(await listContactLists(db)).toMatchObject([{ contactCount: 1 }]);
+  expect(await countListMembers(db, list.id)).toBe(1);
 });

@@ -10,6 +10,7 @@ import { updateContact } from '../contacts';
 import { buildCriteriaFilter, listCities, listTags } from '../listCriteria';
 import {
   addListMembers,
+  countListMembers,
   createList,
   deleteList,
   findContactList,
@@ -119,7 +120,7 @@ test('editing the criteria changes the members', async () => {
 
   await updateList(session, { list, values: { ...values, criteria: LEAD_CRITERIA } });
 
-  expect(await listContactLists(db)).toMatchObject([{ contactCount: 2 }]);
+  expect(await countListMembers(db, list.id)).toBe(2);
 });
 
 test.each(['dynamic', 'static'] as const)('a deleted %s list selects no contact', async (kind) => {

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, HeaderButton, RecordList, Screen } from '@/components/common';
 import { ListCard } from '@/components/lists/ListCard';
-import { useContactLists } from '@/hooks/useLists';
+import { useLocalQuery, usePagedLocalQuery } from '@/hooks/useLocalQuery';
+import { countContactLists, listContactLists } from '@/services/lists';
 
 export default function ListsScreen(): ReactNode {
   const { t } = useTranslation();
-  const listsQuery = useContactLists();
+  const lists = usePagedLocalQuery(['contactLists'], listContactLists);
+  const listCount = useLocalQuery(['contactListCount'], countContactLists).data;
   const createAction = {
     icon: 'add',
     label: t('lists.new'),
@@ -17,14 +19,14 @@ export default function ListsScreen(): ReactNode {
   const header = (
     <Header
       title={t('modules.lists')}
-      count={listsQuery.data?.length}
+      count={listCount}
       actions={<HeaderButton {...createAction} isPrimary />}
     />
   );
   return (
     <Screen header={header}>
       <RecordList
-        query={listsQuery}
+        {...lists}
         renderRow={(list) => <ListCard list={list} />}
         emptyState={
           <EmptyState

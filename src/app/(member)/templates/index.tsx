@@ -7,8 +7,9 @@ import { TemplateCard } from '@/components/messages/TemplateCard';
 import { NoTemplatesState } from '@/components/messages/TemplateChoices';
 import { MERGE_FIELDS, type MergeValues } from '@/domain/mergeFields';
 import { type Channel, CHANNELS } from '@/domain/messages';
+import { useLocalQuery, usePagedLocalQuery } from '@/hooks/useLocalQuery';
 import { useAccount } from '@/hooks/useSession';
-import { useTemplates } from '@/hooks/useTemplates';
+import { countTemplates, listTemplates } from '@/services/templates';
 
 const TABS = ['all', ...CHANNELS] as const;
 
@@ -17,7 +18,14 @@ export default function TemplatesScreen(): ReactNode {
   const { isReadOnly } = useAccount();
   const [tab, setTab] = useState<Channel | 'all'>('all');
   const channel = tab === 'all' ? undefined : tab;
-  const query = useTemplates(channel);
+  const templates = usePagedLocalQuery(['templates', channel], (db, limit) =>
+    listTemplates(db, channel, limit),
+  );
+  const countQuery = useLocalQuery(
+    ['templateCount', channel],
+    (db) => countTemplates(db, channel),
+    { keepsPreviousData: true },
+  );
   const fieldLabels = Object.fromEntries(
     MERGE_FIELDS.map((field) => [field, `[${t(`mergeFields.${field}`)}]`]),
   ) as MergeValues;
@@ -32,9 +40,7 @@ export default function TemplatesScreen(): ReactNode {
   );
   return (
     <Screen
-      header={
-        <Header title={t('modules.templates')} count={query.data?.length} actions={addButton} />
-      }
+      header={<Header title={t('modules.templates')} count={countQuery.data} actions={addButton} />}
     >
       <UnderlineTabs
         options={TABS.map((value) => ({ value, label: t(`channels.${value}`) }))}
@@ -42,7 +48,7 @@ export default function TemplatesScreen(): ReactNode {
         onChange={setTab}
       />
       <RecordList
-        query={query}
+        {...templates}
         scrollResetKey={tab}
         emptyState={<NoTemplatesState channel={channel} />}
         renderRow={(template) => (

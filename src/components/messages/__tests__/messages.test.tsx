@@ -66,6 +66,18 @@ test("a rep's edit of a teammate's template is saved as a new one", async () => 
   );
 });
 
+test('the template picker searches a long list by name', async () => {
+  const template = Array.from({ length: 13 }, (_, index) =>
+    buildTemplate({ name: `Offer ${index}` }),
+  );
+  await renderApp(`/contacts/${ana.id}/text`, { records: { contact: [ana], template } });
+  await pressControl('Use a template');
+
+  await fillField('Search', 'offer 12');
+
+  expect(screen.getAllByText(/^Offer/)).toEqual([screen.getByText('Offer 12')]);
+});
+
 test('an email composed from a template reaches the server merged', async () => {
   const template = buildTemplate({ channel: 'email', subject: 'For {{firstName}}' });
   const { api } = await renderApp(`/contacts/${ana.id}/email`, {
