@@ -24,6 +24,7 @@ import {
   ScreenScroll,
 } from '../common';
 import { FormSection, SelectField, SelectInput, TextField } from '../form';
+import { CompanyNameField, IndustryField } from '../settings/organizationFields';
 
 const formSchema = z.object({
   memberName: requiredTextSchema,
@@ -113,20 +114,8 @@ function ProfileForm({ header, regions }: { header: ReactNode; regions: Regions 
             autoComplete="name"
             autoCapitalize="words"
           />
-          <TextField
-            control={control}
-            name="name"
-            label={t('onboarding.companyName')}
-            autoComplete="organization"
-            autoCapitalize="words"
-          />
-          <SelectField
-            control={control}
-            name="industry"
-            label={t('onboarding.industry')}
-            icon="briefcase-outline"
-            options={INDUSTRIES.map((value) => ({ value, label: t(`industries.${value}`) }))}
-          />
+          <CompanyNameField control={control} name="name" />
+          <IndustryField control={control} name="industry" />
         </FormSection>
         <FormSection title={t('onboarding.region')}>
           <SelectInput

@@ -17,6 +17,7 @@ import { fetchTimeZones, updateOrganization } from '@/services/organization';
 
 import type { Option } from '../common';
 import { FormScreen, FormSection, SelectField, TextField } from '../form';
+import { CompanyNameField, IndustryField } from './organizationFields';
 
 const formSchema = z.object({
   name: requiredTextSchema,
@@ -48,13 +49,7 @@ export function OrganizationForm(): ReactNode {
       )}
     >
       <FormSection title={t('organization.identitySection')}>
-        <TextField
-          control={control}
-          name="name"
-          label={t('onboarding.companyName')}
-          autoComplete="organization"
-          autoCapitalize="words"
-        />
+        <CompanyNameField control={control} name="name" />
         <TextField
           control={control}
           name="postalAddress"
@@ -74,13 +69,7 @@ export function OrganizationForm(): ReactNode {
           icon="time-outline"
           options={timeZoneOptions}
         />
-        <SelectField
-          control={control}
-          name="industry"
-          label={t('onboarding.industry')}
-          icon="briefcase-outline"
-          options={INDUSTRIES.map((value) => ({ value, label: t(`industries.${value}`) }))}
-        />
+        <IndustryField control={control} name="industry" />
       </FormSection>
     </FormScreen>
   );
