@@ -26,7 +26,7 @@ export function CheckInList({
   const checkIns = usePagedLocalQuery(['checkIns', repId], (db, limit) =>
     listCheckIns(db, repId, limit),
   );
-  const checkInAction = { label: t('modules.checkIn'), onPress: () => router.push('/check-in') };
+  const checkInAction = { label: t('checkIns.submit'), onPress: () => router.push('/check-in') };
   return (
     <RecordMap
       {...checkIns}

@@ -64,6 +64,7 @@ export function Button({
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 50,
     paddingHorizontal: 16,
     paddingVertical: 8,
@@ -73,7 +74,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 8,
   },
-  fill: { flex: 1, alignSelf: 'stretch' },
+  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 10 },
   primary: { backgroundColor: colors.primary },
   call: { backgroundColor: colors.callFill },
   danger: { backgroundColor: colors.dangerFill },

@@ -11,6 +11,7 @@ import { IconButton, type IconButtonProps } from './IconButton';
 import { Column, Row } from './layout';
 import { CountBadge } from './Pill';
 import { Text } from './Text';
+import { useIsScreenNarrow } from './useIsScreenNarrow';
 
 const DISC_SIZE = 190;
 
@@ -33,6 +34,7 @@ export function Header({
   children,
 }: HeaderProps): ReactNode {
   const { i18n } = useTranslation();
+  const isNarrow = useIsScreenNarrow();
   return (
     <HeaderSurface>
       <Row gap={12} style={{ minHeight: MIN_TOUCH_SIZE }}>
@@ -41,7 +43,7 @@ export function Header({
           <Row gap={8}>
             <Text
               role="heading"
-              variant="title"
+              variant={isNarrow && hasBackButton ? 'heading' : 'title'}
               color="onHeader"
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}

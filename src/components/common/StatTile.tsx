@@ -5,6 +5,7 @@ import { RADII } from '@/theme/tokens';
 import { createStyles } from '@/theme/useTheme';
 
 import { Text } from './Text';
+import { useIsScreenNarrow } from './useIsScreenNarrow';
 
 interface StatTileProps {
   label: string;
@@ -15,16 +16,24 @@ interface StatTileProps {
 /** A figure above its label. Tiles share a wrapping `Row`. */
 export function StatTile({ label, value, isOnHeader }: StatTileProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsScreenNarrow();
   return (
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, isOnHeader && styles.onHeader]}
+      style={[styles.tile, isNarrow && styles.narrow, isOnHeader && styles.onHeader]}
     >
-      <Text variant="title" color={isOnHeader ? 'onHeader' : 'textPrimary'} isNumeric>
+      <Text
+        variant={isNarrow ? 'heading' : 'title'}
+        color={isOnHeader ? 'onHeader' : 'textPrimary'}
+        isNumeric
+      >
         {value}
       </Text>
-      <Text variant="secondary" color={isOnHeader ? 'onHeaderSecondary' : 'textSecondary'}>
+      <Text
+        variant={isNarrow ? 'caption' : 'secondary'}
+        color={isOnHeader ? 'onHeaderSecondary' : 'textSecondary'}
+      >
         {label}
       </Text>
     </View>
@@ -42,5 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrow: { paddingHorizontal: 8 },
   onHeader: { borderColor: colors.headerControlBorder, backgroundColor: colors.headerControl },
 }));

@@ -21,6 +21,8 @@ interface TextProps extends NativeTextProps {
   align?: 'center';
   /** Tabular figures, for amounts and counters. */
   isNumeric?: boolean;
+  /** Takes its direction from its first letter, as a message does, instead of from the language. */
+  hasOwnDirection?: boolean;
   /** Takes the remaining width of a row. */
   fill?: boolean;
 }
@@ -31,6 +33,7 @@ export function Text({
   color = 'textPrimary',
   align,
   isNumeric,
+  hasOwnDirection,
   fill,
   style,
   children,
@@ -51,7 +54,7 @@ export function Text({
       {...props}
       style={[baseStyle, style]}
     >
-      {typeof children === 'string' ? markTextDirection(children) : children}
+      {typeof children === 'string' && !hasOwnDirection ? markTextDirection(children) : children}
     </NativeText>
   );
 }

@@ -10,7 +10,7 @@ export function TitleRow({ title, children }: { title: string; children: ReactNo
   const Stack = isTextLarge ? Column : Row;
   return (
     <Stack align="flex-start" gap={isTextLarge ? 0 : 8}>
-      <Text weight="semibold" numberOfLines={2} fill={!isTextLarge}>
+      <Text weight="semibold" numberOfLines={3} fill={!isTextLarge}>
         {title}
       </Text>
       {children}

@@ -7,6 +7,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
 
 import {
+  Avatar,
   Button,
   NoResultsState,
   Notice,
@@ -108,6 +109,9 @@ function ContactOptions({ value, onChange }: ValueProps): ReactNode {
               options={contacts.map((contact) => ({
                 value: contact.id,
                 label: formatContactName(contact),
+                leading: (
+                  <Avatar recordId={contact.id} name={formatContactName(contact)} size={40} />
+                ),
                 detail: [t(`stages.${contact.stage}`), contact.company, contact.city]
                   .filter(Boolean)
                   .join(' · '),

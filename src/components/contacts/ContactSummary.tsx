@@ -20,7 +20,7 @@ export function ContactSummary({ contact }: { contact: ContactWithStatus }): Rea
   const stageLabel = t(`stages.${contact.stage}`);
   // A contact without a name is already titled with its number.
   const phone = getFullName(contact) && contact.phones[0];
-  const detail = [contact.company, phone && formatPhone(phone)].filter(Boolean).join(' · ');
+  const details = [contact.company, phone && formatPhone(phone)].filter(Boolean);
   return (
     <Row gap={16} align="flex-start">
       <Avatar recordId={contact.id} name={name} size={64} isSolid />
@@ -28,11 +28,13 @@ export function ContactSummary({ contact }: { contact: ContactWithStatus }): Rea
         <Text role="heading" variant="title" color="onHeader" numberOfLines={3}>
           {name}
         </Text>
-        {detail !== '' && (
-          <Text variant="secondary" color="onHeaderSecondary" numberOfLines={3}>
-            {detail}
-          </Text>
-        )}
+        <Row wrap style={{ columnGap: 10 }}>
+          {details.map((detail) => (
+            <Text key={detail} variant="secondary" color="onHeaderSecondary" numberOfLines={2}>
+              {detail}
+            </Text>
+          ))}
+        </Row>
         <Row wrap style={{ columnGap: 8 }}>
           <Touchable
             aria-label={`${t('contactFields.stage')}: ${stageLabel}`}

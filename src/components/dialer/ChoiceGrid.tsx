@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { Column, Icon, Row, Text, type Tile, Touchable } from '../common';
+import { Column, Icon, Row, Text, type Tile, Touchable, useIsScreenNarrow } from '../common';
 
 const MIN_CHOICE_WIDTH = 136;
 
@@ -13,6 +13,7 @@ export type Choice = Tile & { detail?: string };
 /** Two columns of large tinted buttons, for one-handed use. Large text gets one column. */
 export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
   const { hues } = useTheme();
+  const hidesIcons = useIsScreenNarrow() && choices.filter(({ detail }) => detail).length > 1;
   const flexBasis = MIN_CHOICE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap={8} align="stretch">
@@ -27,7 +28,7 @@ export function ChoiceGrid({ choices }: { choices: Choice[] }): ReactNode {
             { flexBasis, backgroundColor: hues[hue].tint, borderColor: hues[hue].border },
           ]}
         >
-          <Icon name={icon} size={22} color={hue} />
+          {!hidesIcons && <Icon name={icon} size={22} color={hue} />}
           <Column fill>
             <Text weight="semibold" color={hue}>
               {label}

@@ -60,7 +60,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 4,
     borderRadius: RADII.button,
     overflow: 'hidden',
     backgroundColor: colors.callFill,

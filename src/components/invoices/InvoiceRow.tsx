@@ -43,7 +43,7 @@ export function InvoiceRow({ invoice, today }: InvoiceProps): ReactNode {
             </Text>
           </TitleRow>
           <Text variant="secondary" color="textSecondary">
-            {[getInvoiceTitle(t, invoice), dateLabel].join(' · ')}
+            {invoice.issuedAt ? `${getInvoiceTitle(t, invoice)} · ${dateLabel}` : dateLabel}
           </Text>
           <Row wrap gap={4} justify="space-between" style={{ marginTop: 4 }}>
             <InvoiceStatusPill invoice={invoice} today={today} />

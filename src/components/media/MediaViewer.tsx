@@ -16,10 +16,13 @@ import { AudioControls } from './AudioControls';
 import { MEDIA_ICONS } from './MediaThumbnail';
 import { ZoomableImage } from './ZoomableImage';
 
-/** Shows or plays an attachment. A document or link opens in another app. */
+/** A document or link opens in another app. Its viewer shows its name and size instead. */
+export function isViewedExternally({ type }: Attachment): boolean {
+  return type === 'document' || type === 'url';
+}
+
 export function MediaViewer({ attachment }: { attachment: Attachment }): ReactNode {
-  const isExternal = attachment.type === 'document' || attachment.type === 'url';
-  const Viewer = isExternal ? ExternalViewer : FileViewer;
+  const Viewer = isViewedExternally(attachment) ? ExternalViewer : FileViewer;
   return <Viewer attachment={attachment} />;
 }
 

@@ -27,7 +27,9 @@ export function MessagePreview({ template, values, recipient }: MessagePreviewPr
       </Text>
       {template.channel === 'email' ? (
         <>
-          <Text variant="heading">{mergeText(template.subject ?? '', values)}</Text>
+          <Text variant="heading" hasOwnDirection>
+            {mergeText(template.subject ?? '', values)}
+          </Text>
           <Divider />
           <MessageBody template={template} values={values} color="textPrimary" />
         </>

@@ -92,7 +92,9 @@ function TemplateSender({ contact, onSend, onClose }: TemplateSenderProps): Reac
       {emptyFieldNames.length > 0 && (
         <Notice
           tone="warning"
-          message={t('messages.emptyFields', { fields: emptyFieldNames.join(', ') })}
+          message={t('messages.emptyFields', {
+            fields: emptyFieldNames.join(t('common.listSeparator')),
+          })}
         />
       )}
       {isEmail && <UnsubscribedNotice email={contact.email ?? ''} />}

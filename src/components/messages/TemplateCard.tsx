@@ -29,7 +29,7 @@ export function TemplateCard({ template, values, onPress }: TemplateCardProps): 
               {t(`channels.${template.channel}`)}
             </Text>
           </Row>
-          <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={3} hasOwnDirection>
             {mergeText(template.subject ?? template.body, values)}
           </Text>
         </Column>

@@ -14,10 +14,11 @@ export default function TasksScreen(): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]>('open');
   const now = useCurrentTime();
   const counts = useOpenTaskCounts(now);
+  const openCount = counts && counts.overdue + counts.today + counts.upcoming;
   const header = (
     <Header
       title={t('tabs.tasks')}
-      count={counts && counts.overdue + counts.today + counts.upcoming}
+      count={tab === 'open' ? openCount : undefined}
       hasBackButton={false}
       actions={
         <HeaderButton

@@ -6,8 +6,8 @@ import { ScrollView } from 'react-native';
 import { Card, Header, RecordLoader, Screen, Text, useBottomPadding } from '@/components/common';
 import { MediaCaption } from '@/components/media/MediaCaption';
 import { MediaHeaderActions } from '@/components/media/MediaHeaderActions';
-import { MediaViewer } from '@/components/media/MediaViewer';
-import { UploadFailureNotice } from '@/components/media/UploadStatus';
+import { isViewedExternally, MediaViewer } from '@/components/media/MediaViewer';
+import { UploadFailureNotice, UploadStatus } from '@/components/media/UploadStatus';
 import { useFormat } from '@/hooks/useFormat';
 import { useMediaAsset } from '@/hooks/useMedia';
 import { useMembers } from '@/hooks/useMembers';
@@ -49,7 +49,11 @@ function MediaDetails({ asset }: { asset: MediaAssetWithUpload }): ReactNode {
       <UploadFailureNotice asset={asset} />
       <MediaViewer attachment={asset} />
       <Card padding={12} gap={0}>
-        <MediaCaption asset={asset} />
+        {isViewedExternally(asset) ? (
+          <UploadStatus asset={asset} />
+        ) : (
+          <MediaCaption asset={asset} />
+        )}
         <Text variant="caption" color="textMuted" style={{ marginTop: 8 }}>
           {author?.name ? t('media.addedBy', { name: author.name, time }) : time}
         </Text>
