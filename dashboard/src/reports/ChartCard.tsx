@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconType } from 'react-icons';
 import { IoDownloadOutline, IoList, IoPieChart } from 'react-icons/io5';
 
 import { formatCsv } from '@/domain/csv/rows';
@@ -30,12 +31,14 @@ export function DownloadButton({ title, period, csvRows }: DownloadButtonProps):
 interface ChartCardProps extends DownloadButtonProps {
   /** The URL parameter that holds this card's view. */
   paramName: string;
+  chartIcon?: IconType;
   chart: ReactNode;
   table: ReactNode;
 }
 
 export function ChartCard({
   paramName,
+  chartIcon = IoPieChart,
   chart,
   table,
   ...downloadProps
@@ -47,7 +50,7 @@ export function ChartCard({
   const actions = (
     <div className="row dense">
       <IconButton
-        icon={IoPieChart}
+        icon={chartIcon}
         label={t('reports.showChart', { title })}
         aria-pressed={!isTable}
         onClick={() => updateParams({ [paramName]: undefined })}

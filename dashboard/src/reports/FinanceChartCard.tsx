@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoWalletOutline } from 'react-icons/io5';
+import { IoBarChart, IoWalletOutline } from 'react-icons/io5';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 
 import type { FinanceBucket } from '@/domain/finance';
 import { convertToMajorUnits } from '@/domain/money';
 import type { Period } from '@/domain/periods';
+import { markTextDirection } from '@/i18n/bidi';
 import { formatPeriod } from '@/i18n/reportText';
 import { FINANCE_SERIES_HUES } from '@/theme/invoiceHues';
 
@@ -85,6 +86,7 @@ export function FinanceChartCard({
       paramName="view"
       period={period}
       csvRows={csvRows}
+      chartIcon={IoBarChart}
       chart={<FinanceChart rows={rows} />}
       table={<DataTable label={title} columns={columns} data={rows} />}
     />
@@ -97,13 +99,14 @@ function FinanceChart({ rows }: { rows: LabelledBucket[] }): ReactNode {
   return (
     <BarChart className="bar-chart" responsive data={rows} barGap={2}>
       <CartesianGrid vertical={false} stroke="var(--border)" />
-      <XAxis dataKey="label" minTickGap={32} {...AXIS_PROPS} />
+      <XAxis dataKey="label" minTickGap={32} tickFormatter={markTextDirection} {...AXIS_PROPS} />
       <YAxis
         width="auto"
         tickFormatter={(value: number) => formatRoundedMoney(value)}
         {...AXIS_PROPS}
       />
       <Tooltip
+        labelFormatter={(label) => markTextDirection(String(label))}
         formatter={(value) => formatMoney(Number(value))}
         cursor={{ fill: 'var(--slate-tint)' }}
         itemStyle={{ color: 'var(--textPrimary)' }}

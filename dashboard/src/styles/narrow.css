@@ -4,7 +4,7 @@
   }
 
   table .identity {
-    max-width: 220px;
+    max-width: 260px;
   }
 }
 
@@ -28,12 +28,11 @@
 
   .sidebar nav {
     display: flex;
-    overflow-x: auto;
+    flex-wrap: wrap;
   }
 
   .sidebar nav a {
-    flex: 1 0 auto;
-    padding-inline: 8px;
+    flex: 1 0 22%;
   }
 
   .segments button {
