@@ -7,6 +7,14 @@ export function getSalesforceOrgUrl(portBase: number, { member }: ApiAccount): s
   return `${getUrl('standIns', portBase)}/salesforce/orgs/${member.email}`;
 }
 
+/** Allows access in the stand-in. Submitting the returned URL connects and starts a sync. */
+export async function authorizeSalesforce({ api, member }: ApiAccount): Promise<string> {
+  const { url } = await api.request('post', '/salesforce/authorizations', {
+    body: { environment: 'production' },
+  });
+  return submitForm(url, { username: member.email, decision: 'allow' });
+}
+
 /** Submits a form, and returns the address that it redirects to. */
 export async function submitForm(
   url: string,

@@ -1,11 +1,9 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { captureVariants } from './captureVariants';
-import { getControl } from './controls';
-import { runSteps, searchFor, type Step, typeText } from './steps';
-import { fetchSignInCode } from '../../dev/mailbox';
-import { TEST_LOGINS } from '../../dev/testLogins';
-import { DASHBOARD_URL, STAND_INS_URL } from '../support/environment';
+import { getDemoAccount } from './demoAccounts';
+import { runSteps, searchFor, type Step } from './steps';
+import { API_URL, DASHBOARD_URL } from '../support/environment';
 import { waitUntilLoaded } from '../support/waiting';
 
 const VIEWPORTS = [
@@ -27,30 +25,20 @@ const SCENES: [name: string, path: string, steps?: Step[]][] = [
   ['delete-account', 'delete-account'],
 ];
 
+test.use({ contextOptions: { reducedMotion: 'reduce' }, timezoneId: 'America/Chicago' });
+
 test('dashboard-sign-in', async ({ page }) => {
   await page.goto(DASHBOARD_URL);
   await waitUntilLoaded(page);
   await captureVariants(page, VIEWPORTS);
 });
 
-test.describe(() => {
-  let page: Page;
-
-  test.beforeAll(async ({ browser }) => {
-    const { email } = TEST_LOGINS.manager;
-    page = await browser.newPage({ reducedMotion: 'reduce', timezoneId: 'America/Chicago' });
-    await page.goto(DASHBOARD_URL);
-    await runSteps(page, [typeText('auth.workEmail', email), 'auth.sendCode', 'auth.code']);
-    const code = await fetchSignInCode(STAND_INS_URL, email);
-    await runSteps(page, [typeText('auth.code', code), 'auth.signIn']);
-    await getControl(page, 'modules.team').waitFor();
+for (const [name, path, steps = []] of SCENES) {
+  test(`dashboard-${name}`, async ({ context, page }) => {
+    const { token } = getDemoAccount('manager');
+    await context.addCookies([{ name: 'callstride_session', value: token, url: API_URL }]);
+    await page.goto(DASHBOARD_URL + path);
+    await runSteps(page, [waitUntilLoaded, ...steps, waitUntilLoaded]);
+    await captureVariants(page, VIEWPORTS);
   });
-
-  for (const [name, path, steps = []] of SCENES) {
-    test(`dashboard-${name}`, async () => {
-      await page.goto(DASHBOARD_URL + path);
-      await runSteps(page, [waitUntilLoaded, ...steps, waitUntilLoaded]);
-      await captureVariants(page, VIEWPORTS);
-    });
-  }
-});
+}

@@ -1,11 +1,14 @@
 import { type Browser, type Page, test as baseTest } from '@playwright/test';
 
 import { getDemoAccount } from './demoAccounts';
+import {
+  createExpiredAccount,
+  createProspectingAccount,
+  createSalesforceAccount,
+} from './preparedAccounts';
 import { createManagerAccount, createUniqueEmail, signInThroughApi } from '../../dev/accounts';
-import { endTrial } from '../../dev/stores';
-import { PORT_BASE, STAND_INS_URL } from '../support/environment';
+import { PORT_BASE } from '../support/environment';
 import { createPhone, setDeviceSwitch } from '../support/phone';
-import { pushContact } from '../support/records';
 import { createPathResolver } from '../support/routes';
 import { waitUntilLoaded } from '../support/waiting';
 
@@ -22,6 +25,8 @@ const PHONE_PROFILES = {
   'first-use': { getAccount: () => createManagerAccount(PORT_BASE) },
   'failed-sync': { getAccount: () => createManagerAccount(PORT_BASE) },
   'read-only': { getAccount: createExpiredAccount },
+  prospecting: { getAccount: createProspectingAccount },
+  salesforce: { getAccount: createSalesforceAccount },
   onboarding: { getAccount: () => signInThroughApi(PORT_BASE, createUniqueEmail()) },
   'signed-out': { getAccount: () => null },
 };
@@ -32,13 +37,6 @@ interface Phone {
   profileName: ProfileName;
   page: Page;
   resolvePath(route: string): string;
-}
-
-async function createExpiredAccount() {
-  const account = await createManagerAccount(PORT_BASE);
-  await pushContact(account);
-  await endTrial(STAND_INS_URL, account.organization.id);
-  return account;
 }
 
 async function startPhone(browser: Browser, profileName: ProfileName, locale: string) {

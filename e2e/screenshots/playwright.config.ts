@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
+const LOCALES = (process.env.LOCALES ?? 'en-US,de-DE,ar-AE').split(',');
+
 // One project per language and one test per screen: `--project de --grep invoices`.
 export default defineConfig({
   ...baseConfig,
@@ -15,9 +17,5 @@ export default defineConfig({
     command: `npm run -s build:dashboard && ${baseConfig.webServer.command}`,
     cwd: '../..',
   },
-  projects: [
-    { name: 'en', use: { locale: 'en-US' } },
-    { name: 'de', use: { locale: 'de-DE' } },
-    { name: 'ar', use: { locale: 'ar-AE' } },
-  ],
+  projects: LOCALES.map((locale) => ({ name: new Intl.Locale(locale).language, use: { locale } })),
 });

@@ -1,8 +1,10 @@
 import type { ProfileName } from './phones';
 import {
   chooseCsvFile,
+  chooseFirstOption,
   endCall,
   failReportRequests,
+  moveToBackground,
   openCompletedCampaign,
   pressFirst,
   rejectPushedOps,
@@ -123,6 +125,14 @@ const MANAGER_SCENES = [
     'contacts.attachMedia',
     'mediaSources.voice',
   ]),
+  createScene('/bulk-send', 'preview', [
+    'entities.contactList',
+    chooseFirstOption,
+    'entities.template',
+    chooseFirstOption,
+    scrollToEnd,
+  ]),
+  createScene('/reports', 'table', ['reports.showTable', scrollToEnd]),
   createScene('/dnc', 'add', ['dnc.add']),
   createScene('/dnc/import', 'review', [chooseCsvFile]),
   createScene('/invoices/[id]', 'payment', ['payments.record']),
@@ -137,6 +147,13 @@ const MANAGER_SCENES = [
   createScene('/tasks/new', 'contact', ['contacts.choose']),
   createScene('/team', 'invite', ['team.invite']),
   createScene('/team/[id]', 'manage', ['team.access']),
+  createScene('/team/[id]', 'promote', ['team.access', 'team.promote']),
+  createScene('/team/[id]', 'remove', ['team.access', 'team.remove']),
+  createScene('/dnc', 'remove', ['dnc.remove']),
+  createScene('/invoices/[id]', 'reverse', ['payments.reverse']),
+  createScene('/items/[id]', 'delete', ['items.delete']),
+  createScene('/lists/[id]', 'delete', ['lists.options', 'lists.delete']),
+  createScene('/tasks/[id]', 'delete', ['tasks.delete']),
 ];
 
 export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
@@ -144,6 +161,11 @@ export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
   rep: [
     ...createScenes(['/', '/billing', '/more', '/settings']),
     createScene('/reports', 'error', [failReportRequests, 'periods.month']),
+    createScene('/campaigns/[id]/dial', 'countdown', [
+      ...CALL_STEPS,
+      moveToBackground,
+      'outcomes.no_answer',
+    ]),
   ],
   offline: createScenes(OFFLINE_ROUTES),
   denied: createScenes(['/address-book', '/check-in', '/map', '/tasks']),
@@ -151,6 +173,7 @@ export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
     ...createScenes(FIRST_USE_ROUTES),
     createScene('/contacts/import', 'result', [chooseCsvFile, 'csvImport.continue', submitImport]),
   ],
+  // The first scene causes the failure that the others show.
   'failed-sync': [
     createScene('/settings', 'banner', [
       rejectPushedOps,
@@ -159,8 +182,18 @@ export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
       'common.save',
     ]),
     createScene('/settings/sync'),
+    createScene('/settings/sync', 'discard', ['common.discard']),
+    createScene('/settings', 'sign out', ['settings.signOut']),
   ],
   'read-only': createScenes(['/', '/billing', '/contacts/new']),
+  prospecting: [
+    createScene('/campaigns/[id]/dial', 'calling hours', ['contacts.call'], ['callingHours.wait']),
+    createScene('/campaigns/[id]/dial', 'stage', ['dialer.logCall', 'outcomes.connected']),
+  ],
+  salesforce: [
+    createScene('/settings/salesforce'),
+    createScene('/settings/salesforce', 'disconnect', ['salesforce.disconnect']),
+  ],
   onboarding: [createScene('/')],
   'signed-out': [
     createScene('/sign-in'),

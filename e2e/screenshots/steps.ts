@@ -33,9 +33,21 @@ export function pressFirst(role: 'checkbox' | 'radio'): Step {
   return (page) => page.getByRole(role).first().click();
 }
 
+export function chooseFirstOption(page: Page) {
+  return page.getByRole('dialog').getByRole('radio').first().click();
+}
+
 export async function endCall(page: Page) {
   await pressButton(page, 'End call');
   await page.getByRole('dialog').waitFor();
+}
+
+/** The app's countdowns stop in the background. */
+export function moveToBackground(page: Page) {
+  return page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
 }
 
 export function scrollToEnd(page: Page) {
