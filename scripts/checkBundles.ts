@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const EXPORT_DIRECTORY = '.cache/export';
-const MAX_ANDROID_BYTES = 11_000_000;
+const MAX_ANDROID_BYTES = 10_000_000;
 
 function listBundledSources(platform: string): string[] {
   const directory = join(EXPORT_DIRECTORY, '_expo/static/js', platform);
