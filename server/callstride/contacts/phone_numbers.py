@@ -1,6 +1,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 import phonenumbers
 from phonenumbers import timezone
@@ -29,6 +30,8 @@ NUMBER_PATTERN = re.compile(r"[+\d].*[\d#]", re.DOTALL)
 MAX_TIME_ZONE_COUNT = 4
 
 
+# Parsing is slow, and a Salesforce sync normalizes each number of a page several times.
+@lru_cache(maxsize=10_000)
 def normalize_phone_number(text: str, country: str) -> str | None:
     """Return the E.164 form of `text`, or None if it is not a complete phone number."""
     text = unicodedata.normalize("NFKC", text).strip()

@@ -21,7 +21,7 @@ class IdArray(sa.types.UserDefinedType[Sequence[UUID]]):
     cache_ok = True
     render_bind_cast = True
 
-    def get_col_spec(self) -> str:
+    def get_col_spec(self, **_options: Any) -> str:
         return "UUID[]"
 
     def bind_processor(self, _dialect: sa.Dialect) -> Callable[[Any], str]:
