@@ -6,8 +6,14 @@ from alembic import command
 from alembic.script import ScriptDirectory
 from sqlalchemy.exc import ProgrammingError
 
-from callstride.core.database import MIGRATIONS_DIRECTORY, build_alembic_config, db
+from callstride.core.database import (
+    MIGRATIONS_DIRECTORY,
+    build_alembic_config,
+    db,
+    parse_database_url,
+)
 from callstride.core.models import Model
+from callstride_dev.databases import create_temporary_database
 from tests.factories import ContactFactory
 from tests.helpers import pull_page, push_ops
 from tests.invoices.factories import build_invoice_op, build_payment_op
@@ -88,3 +94,31 @@ def test_cursors_and_op_ids_stay_valid_after_an_upgrade(client, rep, pushed_ops,
 
     assert {result["code"] for result in push_ops(client, rep, pushed_ops)} == {"already_applied"}
     assert pull_page(client, rep, cursor)["isReset"] is False
+
+
+def copy_rows(tables, engine):
+    with engine.begin() as connection:
+        for table in tables:
+            columns = [column for column in table.c if not column.computed]
+            for row in db.session.execute(sa.select(*columns)).mappings():
+                connection.execute(table.insert(), row)
+
+
+def read_rows(tables, engine):
+    with engine.connect() as connection:
+        queries = (table.select().order_by(*table.primary_key) for table in tables)
+        return [connection.execute(query).all() for query in queries]
+
+
+@pytest.mark.usefixtures("pushed_ops")
+def test_database_of_the_first_release_upgrades_with_every_row():
+    with create_temporary_database("0001") as database_url:
+        engine = sa.create_engine(parse_database_url(database_url), poolclass=sa.NullPool)
+        metadata = sa.MetaData()
+        metadata.reflect(engine, only=lambda name, _: name != "alembic_version")
+        copy_rows(metadata.sorted_tables, engine)
+        expected_rows = read_rows(metadata.sorted_tables, engine)
+
+        command.upgrade(build_alembic_config(database_url), "head")
+
+        assert read_rows(metadata.sorted_tables, engine) == expected_rows
