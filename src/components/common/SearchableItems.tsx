@@ -8,7 +8,7 @@ import { SearchField } from './SearchField';
 import { Text } from './Text';
 
 export const SEARCH_THRESHOLD = 12;
-const MAX_VISIBLE_ITEMS = 50;
+const MAX_VISIBLE_ITEMS = 25;
 
 interface SearchableItemsProps<Item> {
   items: readonly Item[];
