@@ -1,4 +1,4 @@
-import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import { APP_URL } from './environment';
 import type { ApiAccount } from '../../dev/accounts';
@@ -52,10 +52,4 @@ export async function setDeviceSwitch(page: Page, label: string, isOn: boolean) 
   await pressButton(page, 'Dev panel');
   await page.getByRole('switch', { name: label }).setChecked(isOn);
   await pressButton(page, 'Hide panel');
-}
-
-/** Restarts the app on the sync status screen and waits until the queue is empty. */
-export async function waitUntilSynced(page: Page) {
-  await page.goto('/settings/sync');
-  await expect(getText(page, 'Everything is synced')).toBeVisible();
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Template } from '@/db/schema';
 import type { Channel } from '@/domain/messages';
-import { findTemplate, listTemplates } from '@/services/templates';
+import { listTemplates } from '@/services/templates';
 
 import { useLocalQuery } from './useLocalQuery';
 
@@ -10,10 +10,4 @@ export function useTemplates(channel?: Channel): UseQueryResult<Template[]> {
   return useLocalQuery(['templates', channel], (db) => listTemplates(db, channel), {
     keepsPreviousData: true,
   });
-}
-
-export function useTemplate(templateId: string | null): UseQueryResult<Template | null> {
-  return useLocalQuery(['template', templateId], async (db) =>
-    templateId ? findTemplate(db, templateId) : null,
-  );
 }

@@ -7,7 +7,7 @@ const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 
 /** Rounds up, so that a file over a limit never shows the limit as its size. */
-export function formatFileSize(t: TFunction, sizeBytes: number): string {
+function formatFileSize(t: TFunction, sizeBytes: number): string {
   return sizeBytes < MEGABYTE
     ? t('media.kilobytes', { size: Math.ceil(sizeBytes / KILOBYTE) })
     : t('media.megabytes', { size: Math.ceil((10 * sizeBytes) / MEGABYTE) / 10 });

@@ -22,7 +22,7 @@ export function isSignedOutError(error: unknown): boolean {
   return SIGNED_OUT_CODES.includes(getErrorCode(error));
 }
 
-export function refetchQueries(): void {
+function refetchQueries(): void {
   void queryClient.invalidateQueries();
 }
 
