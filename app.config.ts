@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   name: 'Callstride',
   slug: 'callstride',
   scheme: 'callstride',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
