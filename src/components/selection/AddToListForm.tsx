@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ContactList } from '@/db/schema';
 import { MAX_SHORT_TEXT_LENGTH } from '@/domain/validation';
 import { useAction } from '@/hooks/useAction';
 import { useContactLists } from '@/hooks/useLists';
 import { addContactsToList } from '@/services/contactSelection';
 
-import { Button, ListRow, RowGroup, TextInput } from '../common';
+import { Button, ListRow, RowGroup, SearchableItems, TextInput } from '../common';
 import { Field } from '../form';
 import type { SelectionFormProps } from './TagsForm';
 import { LIST_ICONS } from '../lists/ListCard';
@@ -21,21 +22,29 @@ export function AddToListForm({ contactIds, onSuccess }: SelectionFormProps): Re
     successMessage: t('selection.addedToList'),
     onSuccess,
   });
+
+  function renderLists(lists: readonly ContactList[]): ReactNode {
+    if (lists.length === 0) return null;
+    return (
+      <RowGroup>
+        {lists.map((list) => (
+          <ListRow
+            key={list.id}
+            {...LIST_ICONS.static}
+            title={list.name}
+            detail={<ListSize listId={list.id} />}
+            onPress={() => addToList.run({ contactIds, list })}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
   return (
     <>
-      {staticLists.length > 0 && (
-        <RowGroup>
-          {staticLists.map((list) => (
-            <ListRow
-              key={list.id}
-              {...LIST_ICONS.static}
-              title={list.name}
-              detail={<ListSize listId={list.id} />}
-              onPress={() => addToList.run({ contactIds, list })}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <SearchableItems items={staticLists} getSearchText={(list) => list.name}>
+        {renderLists}
+      </SearchableItems>
       <Field label={t('selection.newListName')}>
         <TextInput
           aria-label={t('selection.newListName')}
