@@ -3,6 +3,7 @@ import { type Browser, type Page, test as baseTest } from '@playwright/test';
 import { getDemoAccount } from './demoAccounts';
 import {
   createExpiredAccount,
+  createLongPickerAccount,
   createProspectingAccount,
   createSalesforceAccount,
 } from './preparedAccounts';
@@ -25,6 +26,7 @@ const PHONE_PROFILES = {
   'first-use': { getAccount: () => createManagerAccount(PORT_BASE) },
   'failed-sync': { getAccount: () => createManagerAccount(PORT_BASE) },
   'read-only': { getAccount: createExpiredAccount },
+  'long-picker': { getAccount: createLongPickerAccount },
   prospecting: { getAccount: createProspectingAccount },
   salesforce: { getAccount: createSalesforceAccount },
   onboarding: { getAccount: () => signInThroughApi(PORT_BASE, createUniqueEmail()) },

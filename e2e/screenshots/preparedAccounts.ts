@@ -3,7 +3,7 @@ import { createManagerAccount } from '../../dev/accounts';
 import { authorizeSalesforce, getSalesforceOrgUrl, submitForm } from '../../dev/salesforce';
 import { endTrial } from '../../dev/stores';
 import { PORT_BASE, STAND_INS_URL } from '../support/environment';
-import { pushContact, pushRecord } from '../support/records';
+import { pushContact, pushRecord, pushStaticList } from '../support/records';
 
 export async function createExpiredAccount() {
   const account = await createManagerAccount(PORT_BASE);
@@ -31,5 +31,17 @@ export async function createSalesforceAccount() {
   const account = await createManagerAccount(PORT_BASE);
   await submitForm(`${getSalesforceOrgUrl(PORT_BASE, account)}/records`, { count: '24' });
   await submitForm(await authorizeSalesforce(account));
+  return account;
+}
+
+/** It has more lists and templates than a picker shows at once. */
+export async function createLongPickerAccount() {
+  const account = await createManagerAccount(PORT_BASE);
+  const contactId = await pushContact(account);
+  for (let position = 1; position <= 30; position += 1) {
+    await pushStaticList(account, `Territory ${position}`, [contactId]);
+    const body = 'Hi {{firstName}}, your quote is ready.';
+    await pushRecord(account, 'template', { name: `Offer ${position}`, channel: 'sms', body });
+  }
   return account;
 }

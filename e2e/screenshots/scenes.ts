@@ -6,6 +6,7 @@ import {
   failReportRequests,
   moveToBackground,
   openCompletedCampaign,
+  openDefaultContact,
   pressFirst,
   rejectPushedOps,
   scrollToEnd,
@@ -35,6 +36,7 @@ function createScenes(routes: string[], state?: string, steps?: Step[]) {
 }
 
 const CALL_STEPS = ['contacts.call', endCall];
+const TEMPLATE_STEPS = [openDefaultContact, 'tabs.more', 'contacts.sendTemplate'];
 const LONG_ROUTES = [
   '/',
   '/campaigns/new',
@@ -186,6 +188,18 @@ export const SCENES_BY_PROFILE: Record<ProfileName, Scene[]> = {
     createScene('/settings', 'sign out', ['settings.signOut']),
   ],
   'read-only': createScenes(['/', '/billing', '/contacts/new']),
+  'long-picker': [
+    createScene('/contacts', 'lists', ['contacts.chooseList']),
+    createScene('/contacts', 'lists end', ['contacts.chooseList', scrollToEnd]),
+    createScene('/contacts', 'templates', TEMPLATE_STEPS),
+    createScene('/contacts', 'template results', [...TEMPLATE_STEPS, searchFor('offer 3')]),
+    createScene('/contacts', 'add to list', [
+      'contacts.menu',
+      'selection.start',
+      pressFirst('checkbox'),
+      'selectionActions.list',
+    ]),
+  ],
   prospecting: [
     createScene('/campaigns/[id]/dial', 'calling hours', ['contacts.call'], ['callingHours.wait']),
     createScene('/campaigns/[id]/dial', 'stage', ['dialer.logCall', 'outcomes.connected']),

@@ -85,3 +85,7 @@ export function rejectPushedOps(page: Page) {
 export function openCompletedCampaign(page: Page) {
   return page.getByRole('button', { name: 'Quote follow-up' }).click();
 }
+
+export function openDefaultContact(page: Page) {
+  return page.getByRole('button', { name: 'Maya Alvarez' }).first().click();
+}
