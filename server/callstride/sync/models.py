@@ -11,7 +11,7 @@ class ProcessedOp(Model):
 
     __tablename__ = "processed_ops"
 
-    # No foreign key: its check doubles the cost of an insert, and a push holds the row's lock.
+    # No foreign key: its check doubles the cost of an insert, and a push locks the organization.
     org_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
 
